@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import type { Services } from '@app/services/types';
+import { FORMAT_VERSION } from '@data/migrations';
+
+const MANIFEST_DATABASE_NAME = 'manifest';
+const MANIFEST_KEY = 'manifest';
+
+const versionSchema = z.object({ formatVersion: z.int().positive() });
+const databaseNamesSchema = z.object({
+  activeDatabase: z.string(),
+  standbyDatabase: z.string(),
+});
+
+/** The single row that points at the database with the current records. */
+export type Manifest = z.infer<typeof versionSchema> & DatabaseNames;
+export type DatabaseNames = z.infer<typeof databaseNamesSchema>;
+
+export class NewerFormatError extends Error {}
+
+/** Resolves to `undefined` on a fresh install. */
+export async function readManifestJson(
+  services: Services,
+): Promise<string | undefined> {
+  const database = await services.openDatabase(MANIFEST_DATABASE_NAME);
+  const values = await database.getMany([MANIFEST_KEY]);
+  return values[MANIFEST_KEY] ?? undefined;
+}
+
+export function parseDatabaseNames(manifestJson: string): DatabaseNames {
+  return databaseNamesSchema.parse(JSON.parse(manifestJson));
+}
+
+export function parseManifest(manifestJson: string): Manifest {
+  // The version is checked first: a newer manifest may have other fields.
+  const { formatVersion } = versionSchema.parse(JSON.parse(manifestJson));
+  if (formatVersion > FORMAT_VERSION) {
+    throw new NewerFormatError(
+      `formatVersion must be at most ${FORMAT_VERSION}, received ${formatVersion}`,
+    );
+  }
+  return { formatVersion, ...parseDatabaseNames(manifestJson) };
+}
+
+export async function writeManifest(
+  services: Services,
+  manifest: Manifest,
+): Promise<void> {
+  const database = await services.openDatabase(MANIFEST_DATABASE_NAME);
+  await database.setMany({ [MANIFEST_KEY]: JSON.stringify(manifest) });
+}

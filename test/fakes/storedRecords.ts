@@ -1,0 +1,39 @@
+import { createAppStore } from '@app/redux/createAppStore';
+import { createRecordStorage } from '@app/redux/storage/recordStorage';
+import { loadRecords } from '@app/redux/thunks';
+import { getPhotoPath } from '@app/services/paths';
+import { listPhotoFileNames } from '@data/photoReferences';
+import type { BusinessRecords } from '@data/records';
+
+import type { FakeServices } from './createFakeServices';
+import { writeFakeImage } from './images';
+
+/** Stores `records` and their photo files, then resets the database counters. */
+export async function seedRecords(
+  services: FakeServices,
+  records: BusinessRecords,
+) {
+  const recordStorage = createRecordStorage(services);
+  await recordStorage.read();
+  await recordStorage.write(records);
+  for (const fileName of listPhotoFileNames(records)) {
+    writeFakeImage(services.files, getPhotoPath(services.files, fileName), {
+      width: 1600,
+      height: 1200,
+      label: fileName,
+    });
+  }
+  services.databases.resetCounters();
+}
+
+/** Resolves to the records that the next launch would load. */
+export function readStoredRecords(services: FakeServices) {
+  return createRecordStorage(services).read();
+}
+
+/** Resolves to a new store over `services` once its load has settled. */
+export async function launchStore(services: FakeServices) {
+  const store = createAppStore(services);
+  await store.dispatch(loadRecords());
+  return store;
+}

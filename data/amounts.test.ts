@@ -39,6 +39,7 @@ describe('parseAmount', () => {
     text => {
       expect(parseAmount(text)).toEqual({
         isValid: false,
+        cause: 'unreadable',
         message: 'Enter a number, such as 45 or 12.50.',
       });
     },
@@ -49,6 +50,7 @@ describe('parseAmount', () => {
     text => {
       expect(parseAmount(text)).toEqual({
         isValid: false,
+        cause: 'negative',
         message: 'Enter 0 or more.',
       });
     },
@@ -57,6 +59,7 @@ describe('parseAmount', () => {
   it('names both readings of an ambiguous amount', () => {
     expect(parseAmount('1.250')).toEqual({
       isValid: false,
+      cause: 'ambiguous',
       message: 'This could mean 1250 or 1.25. Enter one of those.',
     });
   });

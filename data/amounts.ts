@@ -1,7 +1,12 @@
 export type NumberSeparator = ',' | '.';
 
 export type ParsedNumber =
-  { isValid: true; value: number } | { isValid: false; message: string };
+  | { isValid: true; value: number }
+  | {
+      isValid: false;
+      cause: 'unreadable' | 'negative' | 'ambiguous';
+      message: string;
+    };
 
 /** The digits and separators of a number, before `1,200` is interpreted. */
 interface NumberParts {
@@ -18,7 +23,7 @@ const CURRENCY =
   'usd|eur|gbp|cad|aud|nzd|chf|sek|nok|dkk|pln|czk|huf|ron|zar|inr|jpy|cny|' +
   'mxn|brl|aed|sgd|hkd|php|ngn|kes)';
 const CURRENCY_AFFIXES = new RegExp(
-  `^${CURRENCY}\\s*|\\s*${CURRENCY}$|[.,][-–]$`,
+  `^${CURRENCY} ?| ?${CURRENCY}$|[.,][-–]$`,
   'gi',
 );
 const NEGATIVE_NUMBER = /^\D{0,5}[-−–(]\D{0,5}\d[\d.,\s]*\D{0,5}$/;
@@ -34,7 +39,12 @@ function parseSeparator(text: string | undefined): NumberSeparator | undefined {
 }
 
 function removeCurrency(text: string): string {
-  return text.trim().replace(CURRENCY_AFFIXES, '').replace(/^\+/, '');
+  // Accounting formats pad the space between the symbol and the digits.
+  return text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(CURRENCY_AFFIXES, '')
+    .replace(/^\+/, '');
 }
 
 function splitNumber(text: string): NumberParts | undefined {
@@ -87,18 +97,20 @@ export function parseNumber(
     const isNegative =
       trimmedText.length <= MAX_TEXT_LENGTH &&
       NEGATIVE_NUMBER.test(trimmedText);
-    return {
-      isValid: false,
-      message: isNegative
-        ? 'Enter 0 or more.'
-        : 'Enter a number, such as 45 or 12.50.',
-    };
+    return isNegative
+      ? { isValid: false, cause: 'negative', message: 'Enter 0 or more.' }
+      : {
+          isValid: false,
+          cause: 'unreadable',
+          message: 'Enter a number, such as 45 or 12.50.',
+        };
   }
   const { digits, ambiguousSeparator } = parts;
   if (ambiguousSeparator && !groupSeparators.includes(ambiguousSeparator)) {
     const decimalText = formatAmountInput(Number(digits) / 1000);
     return {
       isValid: false,
+      cause: 'ambiguous',
       message: `This could mean ${digits} or ${decimalText}. Enter one of those.`,
     };
   }

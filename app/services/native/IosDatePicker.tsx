@@ -1,0 +1,27 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+
+import { usePalette } from '@app/theme/usePalette';
+import { convertDateToInstant, convertInstantToDate } from '@data/dates';
+
+import type { DatePickerProps } from '../componentTypes';
+
+export function IosDatePicker({
+  accessibilityLabel,
+  value,
+  minimumDate,
+  onChange,
+}: DatePickerProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <DateTimePicker
+      accessibilityLabel={accessibilityLabel}
+      mode="date"
+      display="compact"
+      accentColor={palette.accent}
+      value={convertDateToInstant(value)}
+      minimumDate={minimumDate ? convertDateToInstant(minimumDate) : undefined}
+      onValueChange={(_, instant) => onChange(convertInstantToDate(instant))}
+    />
+  );
+}

@@ -24,7 +24,9 @@ function renderFigure(photo: Photo, width: number, input: ReportInput): Markup {
     </div>
     <figcaption>
       <div><bdi>${photo.caption}</bdi></div>
-      <div class="muted">${input.formatter.formatTimestamp(photo.takenAt)}</div>
+      <div class="muted">
+        Added ${input.formatter.formatTimestamp(photo.takenAt)}
+      </div>
     </figcaption>
   </figure>`;
 }

@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '*.ttf' {
+  const uri: string;
+  export default uri;
+}

@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome.exe',
+];
+
+/** Returns `CHROMIUM_PATH`, else the first Chromium executable on `PATH`. */
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.flatMap(name =>
+      directories.map(directory => path.join(directory, name)),
+    ).find(candidatePath => existsSync(candidatePath));
+  if (executablePath === undefined) {
+    throw new Error(
+      `CHROMIUM_PATH is unset and PATH has none of ${EXECUTABLE_NAMES.join(', ')}`,
+    );
+  }
+  return executablePath;
+}

@@ -1,10 +1,12 @@
 import {
   type BusinessRecords,
   findEvent,
+  indexById,
   listEvents,
   type RecordChanges,
+  type RecordMap,
 } from './records';
-import type { Item, RentalEvent, Settings } from './schema';
+import type { Item, Photo, RentalEvent, Settings } from './schema';
 
 // Each file in the photo directory, the logo included, has exactly one owner.
 
@@ -66,4 +68,42 @@ export function getPhotoFileChanges(
     }),
     listOwnedFileNames({ items: nextItems, events: nextEvents, settings }),
   );
+}
+
+/** Points each reference at its entry in `newFileNames`, if it has one. */
+export function renamePhotoFiles(
+  records: BusinessRecords,
+  newFileNames: ReadonlyMap<string, string>,
+): BusinessRecords {
+  const renameFile = (fileName: string): string =>
+    newFileNames.get(fileName) ?? fileName;
+  const updateOwner = <Owner extends { photos: Photo[] }>(
+    owner: Owner,
+  ): Owner => ({
+    ...owner,
+    photos: owner.photos.map(photo => ({
+      ...photo,
+      fileUri: renameFile(photo.fileUri),
+    })),
+  });
+  const updateEvents = (
+    events: RecordMap<RentalEvent>,
+  ): RecordMap<RentalEvent> =>
+    indexById(
+      Object.values(events).map(event => ({
+        ...event,
+        lines: event.lines.map(updateOwner),
+      })),
+    );
+  const { settings } = records;
+
+  return {
+    ...records,
+    items: indexById(Object.values(records.items).map(updateOwner)),
+    openEvents: updateEvents(records.openEvents),
+    closedEvents: updateEvents(records.closedEvents),
+    settings: settings.logoUri
+      ? { ...settings, logoUri: renameFile(settings.logoUri) }
+      : settings,
+  };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Services } from '@app/services/types';
 import { FORMAT_VERSION } from '@data/migrations';
 
-const MANIFEST_DATABASE_NAME = 'manifest';
+export const MANIFEST_DATABASE_NAME = 'manifest';
 const MANIFEST_KEY = 'manifest';
 
 const versionSchema = z.object({ formatVersion: z.int().positive() });
@@ -27,19 +27,16 @@ export async function readManifestJson(
   return values[MANIFEST_KEY] ?? undefined;
 }
 
-export function parseDatabaseNames(manifestJson: string): DatabaseNames {
-  return databaseNamesSchema.parse(JSON.parse(manifestJson));
-}
-
 export function parseManifest(manifestJson: string): Manifest {
+  const manifest: unknown = JSON.parse(manifestJson);
   // The version is checked first: a newer manifest may have other fields.
-  const { formatVersion } = versionSchema.parse(JSON.parse(manifestJson));
+  const { formatVersion } = versionSchema.parse(manifest);
   if (formatVersion > FORMAT_VERSION) {
     throw new NewerFormatError(
       `formatVersion must be at most ${FORMAT_VERSION}, received ${formatVersion}`,
     );
   }
-  return { formatVersion, ...parseDatabaseNames(manifestJson) };
+  return { formatVersion, ...databaseNamesSchema.parse(manifest) };
 }
 
 export async function writeManifest(

@@ -8,6 +8,7 @@ import { INITIAL_RECORDS } from '@data/initialRecords';
 import { FORMAT_VERSION, migrateRecords } from '@data/migrations';
 import type { BusinessRecords } from '@data/records';
 
+import { findDatabaseNames } from './databaseNames';
 import { ignoreFailure } from './ignoreFailure';
 import {
   type DatabaseNames,
@@ -65,16 +66,27 @@ async function writeRows(database: RecordDatabase, rows: Row[]): Promise<void> {
   }
 }
 
+/** Not atomic. After a failure it releases the space that it has used. */
+async function replaceRows(
+  database: RecordDatabase,
+  rows: Row[],
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const batches = splitIntoBatches(rows, MAX_KEYS_PER_CALL);
+  await database.clear();
+  try {
+    for (const [index, batch] of batches.entries()) {
+      await database.setMany(serializeRows(batch));
+      onProgress?.((index + 1) / batches.length);
+    }
+  } catch (error) {
+    await ignoreFailure(database.clear());
+    throw error;
+  }
+}
+
 export function createRecordStorage(services: Services): RecordStorage {
   let committed: CommittedState | undefined;
-
-  const createDatabaseNames = (): DatabaseNames => {
-    const id = services.createId();
-    return {
-      activeDatabase: `records-${id}-a`,
-      standbyDatabase: `records-${id}-b`,
-    };
-  };
 
   async function clearDatabase(name: string): Promise<void> {
     await (await services.openDatabase(name)).clear();
@@ -83,7 +95,8 @@ export function createRecordStorage(services: Services): RecordStorage {
   async function readCommittedState(): Promise<CommittedState> {
     const manifestJson = await readManifestJson(services);
     if (manifestJson === undefined) {
-      return { ...createDatabaseNames(), records: INITIAL_RECORDS };
+      const { unusedNames } = await findDatabaseNames(services);
+      return { ...unusedNames, records: INITIAL_RECORDS };
     }
     const { formatVersion, ...names } = parseManifest(manifestJson);
     const database = await services.openDatabase(names.activeDatabase);
@@ -104,15 +117,7 @@ export function createRecordStorage(services: Services): RecordStorage {
     onProgress?: ProgressListener,
   ): Promise<void> {
     const database = await services.openDatabase(standbyDatabase);
-    const batches = splitIntoBatches(
-      listChangedRows(records),
-      MAX_KEYS_PER_CALL,
-    );
-    await database.clear();
-    for (const [index, batch] of batches.entries()) {
-      await database.setMany(serializeRows(batch));
-      onProgress?.((index + 1) / batches.length);
-    }
+    await replaceRows(database, listChangedRows(records), onProgress);
     const names = {
       activeDatabase: standbyDatabase,
       standbyDatabase: activeDatabase,
@@ -145,7 +150,9 @@ export function createRecordStorage(services: Services): RecordStorage {
       onProgress?.(1);
     },
 
-    recover: (records, onProgress) =>
-      rewriteAllRows(createDatabaseNames(), records, onProgress),
+    async recover(records, onProgress) {
+      const { unusedNames } = await findDatabaseNames(services);
+      await rewriteAllRows(unusedNames, records, onProgress);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { buildConditionRecord, buildItem, buildRecords } from '@test/builders';
 import { getRuleIssues, runRule } from '@test/rules';
 
-import { reportCondition } from './reportCondition';
+import { type ConditionReportInput, reportCondition } from './reportCondition';
 
 const plinth = buildItem({ name: 'Plinth', totalQty: 5 });
 const records = buildRecords({
@@ -11,21 +11,29 @@ const records = buildRecords({
     buildConditionRecord(plinth, { condition: 'dirty', qty: 1 }),
   ],
 });
+const input: ConditionReportInput = {
+  conditionRecordId: 'report',
+  itemId: plinth.id,
+  condition: 'damaged',
+  qty: 3,
+};
 
 test('a report adds a pending record without an event', () => {
-  const result = runRule(records, reportCondition, {
-    itemId: plinth.id,
-    condition: 'damaged',
-    qty: 3,
-  });
-
-  expect(Object.values(result.conditionRecords)).toContainEqual(
+  expect(
+    runRule(records, reportCondition, input).conditionRecords.report,
+  ).toEqual(
     buildConditionRecord(plinth, {
-      id: expect.any(String),
+      id: 'report',
       condition: 'damaged',
       qty: 3,
     }),
   );
+});
+
+test('a report is idempotent', () => {
+  const result = runRule(records, reportCondition, input);
+
+  expect(runRule(result, reportCondition, input)).toEqual(result);
 });
 
 test.each([
@@ -36,21 +44,13 @@ test.each([
   'a report of condition=%s, qty=%d is rejected',
   (condition, qty, message) => {
     expect(
-      getRuleIssues(records, reportCondition, {
-        itemId: plinth.id,
-        condition,
-        qty,
-      }),
+      getRuleIssues(records, reportCondition, { ...input, condition, qty }),
     ).toEqual([{ field: 'qty', message }]);
   },
 );
 
 test('a report for a deleted item is rejected', () => {
-  expect(
-    getRuleIssues(buildRecords(), reportCondition, {
-      itemId: plinth.id,
-      condition: 'damaged',
-      qty: 1,
-    }),
-  ).toEqual([{ message: 'This item has been deleted.' }]);
+  expect(getRuleIssues(buildRecords(), reportCondition, input)).toEqual([
+    { message: 'This item has been deleted.' },
+  ]);
 });

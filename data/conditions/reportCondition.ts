@@ -8,6 +8,8 @@ import {
 } from './pending';
 
 export interface ConditionReportInput {
+  /** The id of the new record. A retry with the same id replaces it. */
+  conditionRecordId: string;
   itemId: string;
   condition: Condition;
   qty: number;
@@ -25,8 +27,8 @@ export function getReportableQty(
 
 /** Records a condition that was found in storage, outside any event. */
 export const reportCondition: Rule<ConditionReportInput> = (
-  { itemId, condition, qty },
-  { records, now, createId, formatter },
+  { conditionRecordId, itemId, condition, qty },
+  { records, now, formatter },
 ) => {
   const item = records.items[itemId];
   if (!item) {
@@ -36,7 +38,9 @@ export const reportCondition: Rule<ConditionReportInput> = (
     return rejectInput('Enter 1 or more.', 'qty');
   }
   const pending = sumPendingByItemId(
-    Object.values(records.conditionRecords),
+    Object.values(records.conditionRecords).filter(
+      record => record.id !== conditionRecordId,
+    ),
   ).get(itemId);
   const reportableQty = getReportableQty(item, condition, pending);
   if (qty > reportableQty) {
@@ -51,7 +55,7 @@ export const reportCondition: Rule<ConditionReportInput> = (
     conditionRecords: {
       upsert: [
         {
-          id: createId(),
+          id: conditionRecordId,
           itemId,
           condition,
           qty,

@@ -44,7 +44,7 @@ function getNapkinStock(records: BusinessRecords) {
 
 test('resolving part of a record frees that many units', () => {
   const records = runRule(buildNapkinRecords(missing), resolveCondition, {
-    conditionRecordId: missing.id,
+    record: missing,
     qty: 2,
   });
 
@@ -57,7 +57,7 @@ test('resolving part of a record frees that many units', () => {
 
 test('writing off 6 missing of 200 leaves 194 owned and free', () => {
   const records = runRule(buildNapkinRecords(missing), writeOffUnits, {
-    conditionRecordId: missing.id,
+    record: missing,
     qty: 6,
   });
 
@@ -79,7 +79,7 @@ test('a write-off stops at a totalQty of 0 and records the units that it removed
       conditionRecords: [missing],
     }),
     writeOffUnits,
-    { conditionRecordId: missing.id, qty: 6 },
+    { record: missing, qty: 6 },
   );
 
   expect(getNapkinStock(records)).toMatchObject({ totalQty: 0, missing: 0 });
@@ -97,18 +97,25 @@ describe.each([
   ])('rejects qty=%d', (qty, message) => {
     expect(
       getRuleIssues(buildNapkinRecords(missing), rule, {
-        conditionRecordId: missing.id,
+        record: missing,
         qty,
       }),
     ).toEqual([{ field: 'qty', message }]);
   });
 
-  test('rejects a record without pending units', () => {
-    const records = buildNapkinRecords({ ...missing, resolvedQty: 6 });
+  test('is idempotent', () => {
+    const input = { record: missing, qty: 2 };
+    const records = runRule(buildNapkinRecords(missing), rule, input);
 
-    expect(
-      getRuleIssues(records, rule, { conditionRecordId: missing.id, qty: 1 }),
-    ).toEqual([{ message: 'This has already been taken care of.' }]);
+    expect(runRule(records, rule, input)).toEqual(records);
+  });
+
+  test('rejects a record whose event was reopened', () => {
+    const records = buildNapkinRecords({ ...missing, qty: 0 });
+
+    expect(getRuleIssues(records, rule, { record: missing, qty: 1 })).toEqual([
+      { message: 'These units no longer need attention.' },
+    ]);
   });
 });
 

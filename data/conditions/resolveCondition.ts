@@ -1,77 +1,72 @@
-import { ITEM_DELETED_MESSAGE } from '../items/saveItem';
 import {
   acceptChanges,
   rejectInput,
   type Rule,
   type RuleContext,
-  type RuleRejection,
+  type RuleResult,
 } from '../rule';
 import type { ConditionRecord } from '../schema';
 import { getPendingQty } from './pending';
 
 export interface ResolutionInput {
-  conditionRecordId: string;
+  /**
+   * The record before this action. `qty` counts from it, so a retry after a
+   * failed write replaces the first attempt instead of adding to it.
+   */
+  record: ConditionRecord;
   qty: number;
 }
 
-/** Returns the record with `qty` more units resolved. */
-function getResolvedRecord(
-  { conditionRecordId, qty }: ResolutionInput,
-  { records, formatter }: RuleContext,
-): ConditionRecord | RuleRejection {
-  const record = records.conditionRecords[conditionRecordId];
-  if (!record || getPendingQty(record) === 0) {
-    return rejectInput('This has already been taken care of.');
+function resolveUnits(
+  { record, qty }: ResolutionInput,
+  isWriteOff: boolean,
+  { records, now, formatter }: RuleContext,
+): RuleResult {
+  const storedRecord = records.conditionRecords[record.id];
+  const item = records.items[record.itemId];
+  const pendingQty = getPendingQty(record);
+  if (!item || storedRecord?.qty !== record.qty || pendingQty === 0) {
+    return rejectInput('These units no longer need attention.');
   }
   if (!Number.isInteger(qty) || qty < 1) {
     return rejectInput('Enter 1 or more.', 'qty');
   }
-  if (qty > getPendingQty(record)) {
-    const pendingText = formatter.formatCount(
-      getPendingQty(record),
-      'is',
-      'are',
-    );
+  if (qty > pendingQty) {
+    const pendingText = formatter.formatCount(pendingQty, 'is', 'are');
     return rejectInput(`Only ${pendingText} ${record.condition}.`, 'qty');
   }
-  return { ...record, resolvedQty: record.resolvedQty + qty };
-}
 
-/** Marks `qty` units as cleaned, repaired or found. */
-export const resolveCondition: Rule<ResolutionInput> = (input, context) => {
-  const record = getResolvedRecord(input, context);
-  return 'issues' in record
-    ? record
-    : acceptChanges({ conditionRecords: { upsert: [record] } });
-};
-
-/** Resolves `qty` units and removes them from the item's `totalQty`. */
-export const writeOffUnits: Rule<ResolutionInput> = (input, context) => {
-  const record = getResolvedRecord(input, context);
-  if ('issues' in record) {
-    return record;
-  }
-  const item = context.records.items[record.itemId];
-  if (!item) {
-    return rejectInput(ITEM_DELETED_MESSAGE);
-  }
+  const ownedQty =
+    item.totalQty + storedRecord.writtenOffQty - record.writtenOffQty;
   // Reopen adds `writtenOffQty` back, so it counts only units that were owned.
-  const removedQty = Math.min(input.qty, item.totalQty);
+  const removedQty = isWriteOff ? Math.min(qty, ownedQty) : 0;
+  const totalQty = ownedQty - removedQty;
   return acceptChanges({
     conditionRecords: {
-      upsert: [{ ...record, writtenOffQty: record.writtenOffQty + removedQty }],
-    },
-    items: {
       upsert: [
         {
-          ...item,
-          totalQty: item.totalQty - removedQty,
-          updatedAt: context.now,
+          ...storedRecord,
+          resolvedQty: record.resolvedQty + qty,
+          writtenOffQty: record.writtenOffQty + removedQty,
         },
       ],
     },
+    items: {
+      upsert:
+        totalQty === item.totalQty
+          ? []
+          : [{ ...item, totalQty, updatedAt: now }],
+    },
   });
-};
+}
+
+/** Marks `qty` units as cleaned, repaired or found. */
+export const resolveCondition: Rule<ResolutionInput> = (input, context) =>
+  resolveUnits(input, false, context);
+
+/** Resolves `qty` units and removes them from the item's `totalQty`. */
+export const writeOffUnits: Rule<ResolutionInput> = (input, context) =>
+  resolveUnits(input, true, context);
 
 export const markAllCleaned: Rule<undefined> = (_input, { records }) =>
   acceptChanges({

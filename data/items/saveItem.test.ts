@@ -7,98 +7,126 @@ import {
 } from '@test/builders';
 import { getRuleIssues, runRule } from '@test/rules';
 
-import { saveItem, type SaveItemInput } from './saveItem';
+import { type ItemValues, saveItem, type SaveItemInput } from './saveItem';
 
-const newItemInput: SaveItemInput = {
-  itemId: 'arch',
-  isNew: true,
-  edits: {
-    name: ' White arch ',
-    categoryId: getDefaultCategoryId('Arches'),
-    totalQty: 2,
-  },
-};
+function buildInput(
+  values: Partial<ItemValues> = {},
+  isNew = true,
+): SaveItemInput {
+  return {
+    itemId: 'arch',
+    isNew,
+    values: {
+      name: 'White arch',
+      categoryId: getDefaultCategoryId('Arches'),
+      replacementValue: '',
+      storageLocation: '',
+      tags: [],
+      tagText: '',
+      notes: '',
+      ...values,
+    },
+  };
+}
+
+function createArch(values: Partial<ItemValues>) {
+  const records = runRule(buildRecords(), saveItem, buildInput(values));
+  return { item: records.items.arch!, categories: records.categories };
+}
 
 test('a new item is stored with trimmed text', () => {
-  const records = runRule(buildRecords(), saveItem, newItemInput);
+  const { item } = createArch({
+    name: ' White arch ',
+    storageLocation: ' ',
+    totalQty: 2,
+  });
 
-  expect(records.items).toEqual({ arch: buildItem({ id: 'arch' }) });
+  expect(item).toEqual(buildItem({ id: 'arch' }));
+});
+
+test.each([
+  ['12,50', 12.5],
+  ['12.50', 12.5],
+  ['$1,200', 1200],
+])('replacementValue=%s is stored as %d', (replacementValue, expectedValue) => {
+  expect(createArch({ replacementValue }).item.replacementValue).toBe(
+    expectedValue,
+  );
+});
+
+test('tagText is added to the tags', () => {
+  expect(createArch({ tags: ['boho'], tagText: 'white' }).item.tags).toEqual([
+    'boho',
+    'white',
+  ]);
 });
 
 test('a new category is created last in the same change', () => {
-  const records = runRule(buildRecords(), saveItem, {
-    ...newItemInput,
-    newCategoryName: ' Lighting ',
-  });
+  const { item, categories } = createArch({ newCategoryName: ' Lighting ' });
 
-  expect(records.categories[records.items.arch!.categoryId]).toMatchObject({
+  expect(categories[item.categoryId]).toMatchObject({
     name: 'Lighting',
     sort: 8,
   });
 });
 
 test('a new category name that exists in another case selects that category', () => {
-  const records = runRule(buildRecords(), saveItem, {
-    ...newItemInput,
-    newCategoryName: 'LINENS',
-  });
+  const { item, categories } = createArch({ newCategoryName: 'LINENS' });
 
-  expect(records.items.arch?.categoryId).toBe(getDefaultCategoryId('Linens'));
-  expect(records.categories).toEqual(buildRecords().categories);
-});
-
-test('a blank new category name is rejected', () => {
-  expect(
-    getRuleIssues(buildRecords(), saveItem, {
-      ...newItemInput,
-      newCategoryName: ' ',
-    }),
-  ).toEqual([{ field: 'newCategoryName', message: 'Enter a name.' }]);
+  expect(item.categoryId).toBe(getDefaultCategoryId('Linens'));
+  expect(categories).toEqual(buildRecords().categories);
 });
 
 test('repeating a save creates no second item or category', () => {
-  const input = { ...newItemInput, newCategoryName: 'Lighting' };
+  const input = buildInput({ newCategoryName: 'Lighting' });
   const records = runRule(buildRecords(), saveItem, input);
 
   expect(runRule(records, saveItem, input)).toEqual(records);
 });
 
-test('fields outside edits keep their stored values', () => {
+test('totalQty and photos keep their stored values when absent from the input', () => {
+  const timestamp = '2020-01-01T00:00:00.000Z';
   const item = buildItem({
+    id: 'arch',
     totalQty: 194,
     photos: [buildPhoto()],
-    createdAt: '2020-01-01T00:00:00.000Z',
-    updatedAt: '2020-01-01T00:00:00.000Z',
+    createdAt: timestamp,
+    updatedAt: timestamp,
   });
 
-  const records = runRule(buildRecords({ items: [item] }), saveItem, {
-    itemId: item.id,
-    isNew: false,
-    edits: { name: 'Napkin' },
-  });
+  const records = runRule(
+    buildRecords({ items: [item] }),
+    saveItem,
+    buildInput({ name: 'Gold arch' }, false),
+  );
 
-  expect(records.items[item.id]).toEqual({
+  expect(records.items.arch).toEqual({
     ...item,
-    name: 'Napkin',
+    name: 'Gold arch',
     updatedAt: NOW,
   });
 });
 
 test('an edit of a deleted item is rejected', () => {
   expect(
-    getRuleIssues(buildRecords(), saveItem, { ...newItemInput, isNew: false }),
+    getRuleIssues(buildRecords(), saveItem, buildInput({}, false)),
   ).toEqual([{ message: 'This item has been deleted.' }]);
 });
 
 test('every invalid field is reported at once', () => {
-  const issues = getRuleIssues(buildRecords(), saveItem, {
-    ...newItemInput,
-    edits: { totalQty: 0 },
+  const input = buildInput({
+    name: '',
+    totalQty: 0,
+    newCategoryName: ' ',
+    replacementValue: 'a lot',
   });
+
+  const issues = getRuleIssues(buildRecords(), saveItem, input);
 
   expect(issues.map(issue => issue.field)).toEqual([
     'name',
-    'categoryId',
     'totalQty',
+    'newCategoryName',
+    'replacementValue',
   ]);
 });

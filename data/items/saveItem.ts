@@ -1,14 +1,20 @@
-import { z } from 'zod';
-
-import { applyChanges, type RecordChanges } from '../records';
+import { parseAmount } from '../amounts';
+import { applyChanges } from '../records';
 import {
   acceptChanges,
   rejectInput,
-  rejectSchemaError,
   type Rule,
   type RuleContext,
+  type ValidationIssue,
 } from '../rule';
-import { type Category, type Item, itemSchema, nameSchema } from '../schema';
+import {
+  type Category,
+  type Item,
+  itemSchema,
+  nameSchema,
+  type Photo,
+} from '../schema';
+import { addTags } from './tags';
 import { validateItem } from './validateItem';
 
 export const ITEM_DELETED_MESSAGE = 'This item has been deleted.';
@@ -27,16 +33,29 @@ export const BLANK_ITEM_FIELDS: ItemFields = {
   photos: [],
 };
 
+/** The item editor's form. */
+export interface ItemValues extends Pick<
+  Item,
+  'name' | 'categoryId' | 'tags' | 'notes'
+> {
+  /** Replaces `categoryId`. The category is created unless it exists. */
+  newCategoryName?: string;
+  /** When absent, the stored quantity is kept: a write-off may have changed it. */
+  totalQty?: number;
+  /** As typed. Blank when not set. */
+  replacementValue: string;
+  storageLocation: string;
+  /** Typed tags that are not in `tags` yet. */
+  tagText: string;
+}
+
 export interface SaveItemInput {
   itemId: string;
   isNew: boolean;
-  /** Only the edited fields, so that a concurrent change to another field is kept. */
-  edits: Partial<ItemFields>;
-  /** Replaces `edits.categoryId`. The category is created unless it exists. */
-  newCategoryName?: string;
+  values: ItemValues;
+  /** When absent, the stored photos are kept. */
+  photos?: Photo[];
 }
-
-const newCategorySchema = z.object({ newCategoryName: nameSchema });
 
 function findOrCreateCategory(
   name: string,
@@ -54,8 +73,16 @@ function findOrCreateCategory(
   );
 }
 
+function getCategoryNameIssues(name: string | undefined): ValidationIssue[] {
+  const { error } = nameSchema.optional().safeParse(name);
+  return (error?.issues ?? []).map(({ message }) => ({
+    field: 'newCategoryName',
+    message,
+  }));
+}
+
 export const saveItem: Rule<SaveItemInput> = (
-  { itemId, isNew, edits, newCategoryName },
+  { itemId, isNew, values, photos },
   context,
 ) => {
   const { records, now } = context;
@@ -63,37 +90,49 @@ export const saveItem: Rule<SaveItemInput> = (
   if (!storedItem && !isNew) {
     return rejectInput(ITEM_DELETED_MESSAGE);
   }
+
+  const baseItem = storedItem ?? {
+    ...BLANK_ITEM_FIELDS,
+    id: itemId,
+    archived: false,
+    createdAt: now,
+  };
+  const amount =
+    values.replacementValue.trim() === ''
+      ? undefined
+      : parseAmount(values.replacementValue);
+  const category =
+    values.newCategoryName === undefined
+      ? undefined
+      : findOrCreateCategory(values.newCategoryName.trim(), context);
   const item: Item = {
-    ...(storedItem ?? {
-      ...BLANK_ITEM_FIELDS,
-      id: itemId,
-      archived: false,
-      createdAt: now,
-    }),
-    ...edits,
+    ...baseItem,
+    name: values.name,
+    categoryId: category?.id ?? values.categoryId,
+    totalQty: values.totalQty ?? baseItem.totalQty,
+    replacementValue: amount?.isValid ? amount.value : undefined,
+    storageLocation: values.storageLocation.trim() || undefined,
+    tags: addTags(values.tags, values.tagText),
+    notes: values.notes,
+    photos: photos ?? baseItem.photos,
     updatedAt: now,
   };
 
-  const changes: RecordChanges = {};
-  if (newCategoryName !== undefined) {
-    const parsed = newCategorySchema.safeParse({ newCategoryName });
-    if (!parsed.success) {
-      return rejectSchemaError(parsed.error);
-    }
-    const category = findOrCreateCategory(parsed.data.newCategoryName, context);
-    item.categoryId = category.id;
-    changes.categories = { upsert: [category] };
-  }
-
-  const issues = validateItem(item, {
-    ...context,
-    records: applyChanges(records, changes),
-  });
-  if (issues.length > 0) {
-    return { isAccepted: false, issues };
-  }
-  return acceptChanges({
-    ...changes,
-    items: { upsert: [itemSchema.parse(item)] },
-  });
+  const categories = { upsert: category ? [category] : [] };
+  const issues = [
+    ...validateItem(item, {
+      ...context,
+      records: applyChanges(records, { categories }),
+    }),
+    ...getCategoryNameIssues(values.newCategoryName),
+    ...(amount?.isValid === false
+      ? [{ field: 'replacementValue', message: amount.message }]
+      : []),
+  ];
+  return issues.length > 0
+    ? { isAccepted: false, issues }
+    : acceptChanges({
+        categories,
+        items: { upsert: [itemSchema.parse(item)] },
+      });
 };

@@ -9,6 +9,8 @@ const LIGHT_COLORS = {
   textSecondary: '#66666D',
   accent: '#4B45D1',
   onAccent: '#FFFFFF',
+  /** The accent on a `textPrimary` background. */
+  inverseAccent: '#A5A1FF',
   success: '#17703C',
   warning: '#8A5400',
   danger: '#BE2620',
@@ -32,6 +34,7 @@ const DARK_COLORS: Palette = {
   textSecondary: '#A0A0A8',
   accent: '#A5A1FF',
   onAccent: '#14123D',
+  inverseAccent: '#4B45D1',
   success: '#5BD68A',
   warning: '#FFBD52',
   danger: '#FF8A80',

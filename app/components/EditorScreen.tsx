@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { HeaderButton } from './HeaderButton';
+import { Screen } from './Screen';
+import { ScreenScrollView } from './ScreenScrollView';
+
+export interface EditorLayoutProps {
+  title: string;
+  onSave: () => void;
+  saveLabel?: string;
+  isSaveDisabled?: boolean;
+  children: ReactNode;
+}
+
+/** A modal form with Cancel and Save. `useEditor` supplies its behaviour. */
+export function EditorScreen({
+  title,
+  onSave,
+  saveLabel = 'Save',
+  isSaveDisabled,
+  children,
+}: EditorLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={title}
+      headerLeft={<HeaderButton label="Cancel" onPress={navigation.goBack} />}
+      headerRight={
+        <HeaderButton
+          isPrimary
+          label={saveLabel}
+          isDisabled={isSaveDisabled}
+          onPress={onSave}
+        />
+      }
+    >
+      <ScreenScrollView>{children}</ScreenScrollView>
+    </Screen>
+  );
+}

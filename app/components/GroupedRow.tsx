@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, SIZES, SPACING } from '@app/theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface GroupedRowProps {
+  title: string;
+  titleColor?: ColorName;
+  /** Sets the title in semibold, for a row that represents a record. */
+  isProminent?: boolean;
+  subtitle?: string;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
+  /** An `IconTile` or a `Thumbnail`. */
+  leading?: ReactNode;
+  value?: string;
+  /** A control beside the pressable area, such as a stepper or a button. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+}
+
+export function GroupedRow({
+  title,
+  titleColor,
+  isProminent = false,
+  subtitle,
+  children,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron,
+}: GroupedRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant={isProminent ? 'rowTitle' : 'body'} color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {value ? (
+        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {(hasChevron ?? (onPress && !trailing)) && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={20} />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The trailing control wraps below the text when both do not fit.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 144,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.rowHeight,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  chevron: { marginHorizontal: -6 },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.md,
+    paddingVertical: 6,
+  },
+});

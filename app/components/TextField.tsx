@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import {
+  StyleSheet,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { SPACING, TYPOGRAPHY } from '@app/theme/tokens';
+
+import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
+import { FieldError } from './FieldError';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Hides the label where the section's title already names the field. */
+  isLabelHidden?: boolean;
+  error?: string;
+}
+
+const VERTICAL_PADDING = 10;
+
+/**
+ * A labelled row of a `GroupedSection`. It has no `maxLength`, which would
+ * silently cut pasted text; the rule reports the limit instead.
+ */
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const labelHeight = isLabelHidden
+    ? SPACING.xs
+    : TYPOGRAPHY.caption.lineHeight * Math.min(fontScale, 2);
+
+  return (
+    <View>
+      {!isLabelHidden && (
+        <AppText
+          aria-hidden
+          variant="caption"
+          color={error ? 'danger' : 'textSecondary'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
+      {/* The input lies over the label, so that the whole row is its touch target. */}
+      <AppTextInput
+        aria-label={label}
+        {...inputProps}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { paddingTop: VERTICAL_PADDING + labelHeight + 2 },
+        ]}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    top: VERTICAL_PADDING,
+    left: SPACING.lg,
+    right: SPACING.lg,
+    pointerEvents: 'none',
+  },
+  input: { paddingHorizontal: SPACING.lg, paddingBottom: VERTICAL_PADDING },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { getPhotoPath } from '@app/services/paths';
+import { useServices } from '@app/services/ServicesContext';
+import { RADII, SIZES } from '@app/theme/tokens';
+
+import type { IconName } from './Icon';
+import { PhotoImage } from './PhotoImage';
+
+interface ThumbnailProps {
+  /** The `fileUri` of a stored photo. */
+  fileUri: string | undefined;
+  size?: number;
+  placeholderIcon?: IconName;
+}
+
+export function Thumbnail({
+  fileUri,
+  size = SIZES.thumbnail,
+  placeholderIcon,
+}: ThumbnailProps): ReactElement {
+  const { files } = useServices();
+  return (
+    <PhotoImage
+      path={fileUri && getPhotoPath(files, fileUri)}
+      placeholderIcon={placeholderIcon}
+      iconSize={size / 2}
+      style={{ width: size, height: size, borderRadius: RADII.control }}
+    />
+  );
+}

@@ -1,12 +1,17 @@
 import { selectPendingByItemId } from '@app/features/conditions/selectors';
+import type { RootState } from '@app/redux/createAppStore';
 import {
   createAppSelector,
+  selectFormatter,
   selectOpenEventsById,
   selectSettings,
   selectToday,
 } from '@app/redux/selectors';
 import type { StockIndex } from '@data/availability';
+import { isOverdue } from '@data/events/status';
+import { formatEventNames } from '@data/items/formatEventNames';
 import { groupReservationsByItemId } from '@data/reservations';
+import type { RentalEvent } from '@data/schema';
 
 /** Recomputes on every change to an open event; keep it out of checklist rows. */
 export const selectStockIndex = createAppSelector(
@@ -25,3 +30,28 @@ export const selectStockIndex = createAppSelector(
     turnaroundDays,
   }),
 );
+
+/** Returns a new array on each call, so it is not for `useAppSelector`. */
+export function listOpenEvents(
+  state: RootState,
+  eventIds: string[],
+): RentalEvent[] {
+  return eventIds.flatMap(
+    eventId => selectOpenEventsById(state)[eventId] ?? [],
+  );
+}
+
+/** A string, so that a line update in one of the events re-renders no caption. */
+export const selectEventNames = (
+  state: RootState,
+  eventIds: string[],
+): string =>
+  formatEventNames(listOpenEvents(state, eventIds), selectFormatter(state));
+
+export const selectHasOverdueEvent = (
+  state: RootState,
+  eventIds: string[],
+): boolean =>
+  listOpenEvents(state, eventIds).some(event =>
+    isOverdue(event, selectToday(state)),
+  );

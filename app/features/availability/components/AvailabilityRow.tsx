@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { GroupedRow } from '@app/components/GroupedRow';
+import { Thumbnail } from '@app/components/Thumbnail';
+import { useActionMenu } from '@app/hooks/useActionMenu';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { useAppStore } from '@app/redux/hooks';
+import type { AvailabilityLookup } from '@data/availability';
+import type { Item } from '@data/schema';
+
+import { listOpenEvents } from '../selectors';
+import { AvailabilityCaption } from './AvailabilityCaption';
+
+interface AvailabilityRowProps {
+  item: Item;
+  lookUpAvailability: AvailabilityLookup;
+}
+
+/** Opens the item, or a menu of the item and the events that hold it. */
+export function AvailabilityRow({
+  item,
+  lookUpAvailability,
+}: AvailabilityRowProps): ReactElement {
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const showMenu = useActionMenu();
+  const { formatDateRange } = useFormatter();
+  const availability = lookUpAvailability(item);
+  const eventIds = [
+    ...availability.overdueEventIds,
+    ...availability.conflictingEventIds,
+  ];
+
+  function openItem(): void {
+    navigation.navigate('ItemDetail', { itemId: item.id });
+  }
+
+  function openMenu(): void {
+    const eventActions = listOpenEvents(store.getState(), eventIds).map(
+      event => ({
+        label: `${event.name} · ${formatDateRange(event)}`,
+        onSelect: () =>
+          navigation.navigate('EventDetail', { eventId: event.id }),
+      }),
+    );
+    showMenu({
+      title: item.name,
+      actions: [...eventActions, { label: 'View item', onSelect: openItem }],
+    });
+  }
+
+  return (
+    <GroupedRow
+      isProminent
+      title={item.name}
+      leading={<Thumbnail fileUri={item.photos[0]?.fileUri} />}
+      onPress={eventIds.length > 0 ? openMenu : openItem}
+    >
+      <AvailabilityCaption isDetailed item={item} availability={availability} />
+    </GroupedRow>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@app/components/Screen';
+import { ScreenScrollView } from '@app/components/ScreenScrollView';
+import { selectActiveItems } from '@app/features/inventory/selectors';
+import { EmptyInventoryState } from '@app/features/picker/components/EmptyInventoryState';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { AvailabilityList } from '../components/AvailabilityList';
+
+export function AvailabilityScreen(): ReactElement {
+  const hasItems = useAppSelector(selectActiveItems).length > 0;
+  return (
+    <Screen title="Availability">
+      {hasItems ? (
+        <AvailabilityList />
+      ) : (
+        <ScreenScrollView>
+          <EmptyInventoryState />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}

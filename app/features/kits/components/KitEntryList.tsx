@@ -1,0 +1,155 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+
+import { AppText } from '@app/components/AppText';
+import { EmptyState } from '@app/components/EmptyState';
+import { FieldError } from '@app/components/FieldError';
+import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { ScreenList } from '@app/components/ScreenList';
+import { SegmentedControl } from '@app/components/SegmentedControl';
+import { StatusText } from '@app/components/StatusText';
+import { selectActiveItems } from '@app/features/inventory/selectors';
+import { EmptyInventoryState } from '@app/features/picker/components/EmptyInventoryState';
+import { ItemFilterBar } from '@app/features/picker/components/ItemFilterBar';
+import { NoMatchesState } from '@app/features/picker/components/NoMatchesState';
+import { SelectableItemRow } from '@app/features/picker/components/SelectableItemRow';
+import { useItemFilter } from '@app/features/picker/hooks/useItemFilter';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { useAppSelector } from '@app/redux/hooks';
+import { selectItemsById } from '@app/redux/selectors';
+import { SPACING } from '@app/theme/tokens';
+import { setEntryQty, sumQtyByItemId } from '@data/kits/entries';
+import type { ValidationIssue } from '@data/rule';
+import type { Item, KitEntry } from '@data/schema';
+
+type Segment = 'contents' | 'inventory';
+
+interface KitEntryListProps {
+  entries: KitEntry[];
+  onChange: (entries: KitEntry[]) => void;
+  /** The editor's issues. The list scrolls to its header, where they are shown. */
+  issues: ValidationIssue[];
+  header: ReactElement;
+  /** Shown below the kit's contents. */
+  footer?: ReactElement;
+}
+
+/** The scrolling body of the kit editor: the kit's contents, or the inventory to add from. */
+export function KitEntryList({
+  entries,
+  onChange,
+  issues,
+  header,
+  footer,
+}: KitEntryListProps): ReactElement {
+  const { formatNumber } = useFormatter();
+  const filter = useItemFilter();
+  const itemsById = useAppSelector(selectItemsById);
+  const hasItems = useAppSelector(selectActiveItems).length > 0;
+  const [segment, setSegment] = useState<Segment>(
+    entries.length > 0 ? 'contents' : 'inventory',
+  );
+  // Fixed until the segment changes, so that a deselected row stays and can be selected again.
+  const [listedEntries, setListedEntries] = useState(entries);
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  const firstIssue = issues[0];
+  useEffect(() => {
+    if (firstIssue) {
+      listRef.current?.scrollToTop({ animated: true });
+    }
+  }, [firstIssue]);
+
+  const isInventory = segment === 'inventory';
+  const items = isInventory
+    ? filter.items
+    : listedEntries.flatMap(({ itemId }) => itemsById[itemId] ?? []);
+  const qtyByItemId = sumQtyByItemId(entries);
+
+  function changeSegment(newSegment: Segment): void {
+    setSegment(newSegment);
+    setListedEntries(entries);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (isInventory) {
+      return hasItems ? (
+        <NoMatchesState filter={filter} />
+      ) : (
+        <EmptyInventoryState />
+      );
+    }
+    return (
+      <EmptyState
+        icon="package-variant"
+        title="Nothing in this kit yet"
+        secondaryAction={{
+          label: 'Choose items',
+          onPress: () => changeSegment('inventory'),
+        }}
+      />
+    );
+  }
+
+  return (
+    <ScreenList
+      ref={listRef}
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <GroupedCell {...getCellPosition(index, items.length)}>
+          <SelectableItemRow
+            item={item}
+            qty={qtyByItemId.get(item.id)}
+            isDimmed={item.archived}
+            onChange={qty => onChange(setEntryQty(entries, item.id, qty))}
+          >
+            {item.archived ? (
+              <StatusText tone="warning" text="Archived, so events skip it" />
+            ) : (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+              >{`${formatNumber(item.totalQty)} owned`}</AppText>
+            )}
+          </SelectableItemRow>
+        </GroupedCell>
+      )}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={styles.controls}>
+            <SegmentedControl<Segment>
+              label="Items"
+              options={[
+                {
+                  value: 'contents',
+                  label: `In this kit (${formatNumber(entries.length)})`,
+                },
+                { value: 'inventory', label: 'Add items' },
+              ]}
+              value={segment}
+              onChange={changeSegment}
+            />
+            <FieldError
+              message={issues.find(({ field }) => field === 'entries')?.message}
+            />
+            {isInventory && hasItems && <ItemFilterBar filter={filter} />}
+          </View>
+        </>
+      }
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={isInventory ? undefined : footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: SPACING.md,
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.md,
+  },
+});

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@app/components/EmptyState';
+
+/** The item editor opens above the current screen, which keeps its state. */
+export function EmptyInventoryState(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      title="Your inventory is empty"
+      message="Add a piece that you rent out, and it appears here."
+      action={{
+        label: 'Add your first piece',
+        onPress: () => navigation.navigate('ItemEditor', {}),
+      }}
+    />
+  );
+}

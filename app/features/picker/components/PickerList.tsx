@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { GroupLabel } from '@app/components/GroupLabel';
+import { ScreenList } from '@app/components/ScreenList';
+import { selectKitSearchEntries } from '@app/features/kits/selectors';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { useAppSelector } from '@app/redux/hooks';
+import { SPACING } from '@app/theme/tokens';
+import type { DateRange } from '@data/dates';
+import type { Item, Kit } from '@data/schema';
+import { searchEntries } from '@data/search';
+
+import type { EventSelection } from '../hooks/useEventSelection';
+import { useItemFilter } from '../hooks/useItemFilter';
+import { ItemFilterBar } from './ItemFilterBar';
+import { NoMatchesState } from './NoMatchesState';
+import { PickerItemRow } from './PickerItemRow';
+import { PickerKitRow } from './PickerKitRow';
+
+interface PickerListProps {
+  range: DateRange;
+  selection: EventSelection;
+}
+
+function isKit(record: Item | Kit): record is Kit {
+  return 'entries' in record;
+}
+
+export function PickerList({
+  range,
+  selection,
+}: PickerListProps): ReactElement {
+  const { formatDateRange } = useFormatter();
+  const filter = useItemFilter('Kits');
+  const kitEntries = useAppSelector(selectKitSearchEntries);
+  const records: (Item | Kit)[] = filter.isCustomSelected
+    ? searchEntries(kitEntries, filter.query)
+    : filter.items;
+
+  return (
+    <ScreenList
+      data={records}
+      keyExtractor={record => record.id}
+      getItemType={record => (isKit(record) ? 'kit' : 'item')}
+      renderItem={({ item: record, index }) => (
+        <GroupedCell {...getCellPosition(index, records.length)}>
+          {isKit(record) ? (
+            <PickerKitRow kit={record} selection={selection} />
+          ) : (
+            <PickerItemRow item={record} selection={selection} />
+          )}
+        </GroupedCell>
+      )}
+      ListHeaderComponent={
+        <>
+          <View style={styles.filter}>
+            <ItemFilterBar filter={filter} />
+          </View>
+          {records.length > 0 && (
+            <GroupLabel title={`Free on ${formatDateRange(range)}`} />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        filter.isCustomSelected ? (
+          <EmptyState
+            icon="package-variant-closed"
+            title={kitEntries.length > 0 ? 'No matching kits' : 'No kits yet'}
+            message="A kit adds a whole setup in one tap. Choose “Save as kit” in an event’s menu to make one."
+            secondaryAction={{
+              label: 'Show all items',
+              onPress: filter.clearFilter,
+            }}
+          />
+        ) : (
+          <NoMatchesState filter={filter} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
+});

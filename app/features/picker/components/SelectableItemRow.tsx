@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { QuantityStepper } from '@app/components/QuantityStepper';
+import { Thumbnail } from '@app/components/Thumbnail';
+import type { Item } from '@data/schema';
+
+import { CheckboxRow } from './CheckboxRow';
+
+interface SelectableItemRowProps {
+  item: Item;
+  /** Undefined while the item is not selected. */
+  qty: number | undefined;
+  onChange: (qty: number | undefined) => void;
+  isDimmed?: boolean;
+  /** Caption lines below the item's name. */
+  children: ReactNode;
+}
+
+export function SelectableItemRow({
+  item,
+  qty,
+  onChange,
+  isDimmed,
+  children,
+}: SelectableItemRowProps): ReactElement {
+  const isSelected = qty !== undefined;
+  const isOnlyUnit = item.totalQty === 1 && qty === 1;
+  return (
+    <CheckboxRow
+      title={item.name}
+      picture={<Thumbnail fileUri={item.photos[0]?.fileUri} />}
+      isChecked={isSelected}
+      isDimmed={isDimmed}
+      onToggle={() => onChange(isSelected ? undefined : 1)}
+      trailing={
+        isSelected &&
+        !isOnlyUnit && (
+          <QuantityStepper
+            key={item.id}
+            label={`${item.name} quantity`}
+            min={1}
+            value={qty}
+            onChange={onChange}
+          />
+        )
+      }
+    >
+      {children}
+    </CheckboxRow>
+  );
+}

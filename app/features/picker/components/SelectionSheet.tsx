@@ -1,0 +1,142 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button } from '@app/components/Button';
+import { SheetBackground, SheetHandle } from '@app/components/SheetSurface';
+import { useBottomInset } from '@app/hooks/useBottomInset';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { SIZES, SPACING } from '@app/theme/tokens';
+import { usePalette } from '@app/theme/usePalette';
+
+import type { EventSelection } from '../hooks/useEventSelection';
+import { SelectionReview } from './SelectionReview';
+
+interface SelectionSheetProps {
+  selection: EventSelection;
+  /** The screen behind the sheet. It ends where the collapsed sheet begins. */
+  children: ReactNode;
+}
+
+/** The handle and one line of buttons; larger text is measured. */
+const INITIAL_BAR_HEIGHT = 83;
+
+/** A bar with the Add button, which expands to the selected items. */
+export function SelectionSheet({
+  selection,
+  children,
+}: SelectionSheetProps): ReactElement {
+  const palette = usePalette();
+  const bottomInset = useBottomInset();
+  const { formatCount } = useFormatter();
+  const [barHeight, setBarHeight] = useState(INITIAL_BAR_HEIGHT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const itemCount = selection.entries.length;
+
+  function toggleSheet(): void {
+    Keyboard.dismiss();
+    setIsExpanded(!isExpanded);
+  }
+
+  function clearSelection(): void {
+    selection.clearEntries();
+    setIsExpanded(false);
+  }
+
+  function submitSelection(): void {
+    // The expanded sheet would cover the message of a failed write.
+    setIsExpanded(false);
+    selection.submitEntries();
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <View
+        aria-hidden={isExpanded}
+        style={[styles.screen, { marginBottom: barHeight }]}
+      >
+        {children}
+      </View>
+      {isExpanded && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={toggleSheet}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      )}
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={isExpanded ? 1 : 0}
+        snapPoints={[barHeight + bottomInset, '85%']}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={isExpanded || itemCount > 0}
+        animateOnMount={false}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        backgroundStyle={{ backgroundColor: palette.surface }}
+        handleComponent={null}
+        onChange={index => setIsExpanded(index > 0)}
+      >
+        <View style={styles.column}>
+          <View
+            onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
+          >
+            <SheetHandle />
+            <View style={styles.actions}>
+              {(isExpanded || itemCount > 0) && (
+                <Button
+                  variant="tinted"
+                  label={isExpanded ? 'Hide' : 'Review'}
+                  accessibilityLabel={
+                    isExpanded ? 'Hide selection' : 'Review selection'
+                  }
+                  icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+                  onPress={toggleSheet}
+                  style={styles.toggle}
+                />
+              )}
+              <Button
+                label={
+                  itemCount > 0
+                    ? `Add ${formatCount(itemCount, 'item')}`
+                    : 'Select items to add'
+                }
+                isDisabled={itemCount === 0}
+                onPress={submitSelection}
+                style={styles.add}
+              />
+            </View>
+          </View>
+          {isExpanded && (
+            <SelectionReview selection={selection} onClear={clearSelection} />
+          )}
+        </View>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  screen: { flex: 1 },
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.45)' },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.contentWidth,
+  },
+  actions: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  toggle: { maxWidth: '55%', gap: SPACING.xs, paddingLeft: SPACING.md },
+  add: { flex: 1 },
+});

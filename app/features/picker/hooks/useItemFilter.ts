@@ -1,0 +1,52 @@
+import { useDeferredValue, useState } from 'react';
+
+import type { SelectionOption } from '@app/components/selection';
+import { useItemSearch } from '@app/features/inventory/hooks/useItemSearch';
+import { useAppSelector } from '@app/redux/hooks';
+import type { Item } from '@data/schema';
+
+import { selectUsedCategories } from '../selectors';
+
+// A record id cannot contain a colon, so neither value collides with a category id.
+const ALL_VALUE = ':all';
+const CUSTOM_VALUE = ':custom';
+
+export interface ItemFilter {
+  query: string;
+  setQuery: (query: string) => void;
+  options: SelectionOption<string>[];
+  selectedValue: string;
+  selectValue: (value: string) => void;
+  /** The caller applies its custom filter; `items` then ignores categories. */
+  isCustomSelected: boolean;
+  items: Item[];
+  clearFilter: () => void;
+}
+
+/** Searches the active items. `customLabel` adds one option before the categories. */
+export function useItemFilter(customLabel?: string): ItemFilter {
+  const categories = useAppSelector(selectUsedCategories);
+  const [query, setQuery] = useState('');
+  const [value, selectValue] = useState(ALL_VALUE);
+  const categoryId = categories.find(({ id }) => id === value)?.id;
+  const isCustomSelected = value === CUSTOM_VALUE;
+  const items = useItemSearch(useDeferredValue(query), categoryId);
+
+  return {
+    query,
+    setQuery,
+    options: [
+      { value: ALL_VALUE, label: 'All' },
+      ...(customLabel ? [{ value: CUSTOM_VALUE, label: customLabel }] : []),
+      ...categories.map(({ id, name }) => ({ value: id, label: name })),
+    ],
+    selectedValue: isCustomSelected ? CUSTOM_VALUE : (categoryId ?? ALL_VALUE),
+    selectValue,
+    isCustomSelected,
+    items,
+    clearFilter: () => {
+      setQuery('');
+      selectValue(ALL_VALUE);
+    },
+  };
+}

@@ -1,28 +1,19 @@
 import { parseAmount } from '../amounts';
+import { findOrCreateCategory } from '../categories/findOrCreateCategory';
 import { applyChanges } from '../records';
 import {
   acceptChanges,
   rejectInput,
   type Rule,
-  type RuleContext,
   type ValidationIssue,
 } from '../rule';
-import {
-  type Category,
-  type Item,
-  itemSchema,
-  nameSchema,
-  type Photo,
-} from '../schema';
+import { type Item, itemSchema, nameSchema, type Photo } from '../schema';
 import { addTags } from './tags';
 import { validateItem } from './validateItem';
 
 export const ITEM_DELETED_MESSAGE = 'This item has been deleted.';
 
-export type ItemFields = Omit<
-  Item,
-  'id' | 'archived' | 'createdAt' | 'updatedAt'
->;
+type ItemFields = Omit<Item, 'id' | 'archived' | 'createdAt' | 'updatedAt'>;
 
 export const BLANK_ITEM_FIELDS: ItemFields = {
   name: '',
@@ -55,22 +46,6 @@ export interface SaveItemInput {
   values: ItemValues;
   /** When absent, the stored photos are kept. */
   photos?: Photo[];
-}
-
-function findOrCreateCategory(
-  name: string,
-  { records, createId }: RuleContext,
-): Category {
-  const categories = Object.values(records.categories);
-  return (
-    categories.find(
-      category => category.name.toLowerCase() === name.toLowerCase(),
-    ) ?? {
-      id: createId(),
-      name,
-      sort: Math.max(-1, ...categories.map(category => category.sort)) + 1,
-    }
-  );
 }
 
 function getCategoryNameIssues(name: string | undefined): ValidationIssue[] {

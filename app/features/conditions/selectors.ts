@@ -1,10 +1,38 @@
+import type { RootState } from '@app/redux/createAppStore';
 import {
   createAppSelector,
   selectConditionRecordsById,
+  selectEvent,
 } from '@app/redux/selectors';
-import { sumPendingByItemId } from '@data/conditions/pending';
+import { getPendingQty, sumPendingByItemId } from '@data/conditions/pending';
+import { compareDates } from '@data/dates';
+import type { ConditionRecord, EventLine } from '@data/schema';
+
+/** Records with pending units, newest first. */
+export const selectPendingRecords = createAppSelector(
+  [selectConditionRecordsById],
+  recordsById =>
+    Object.values(recordsById)
+      .filter(record => getPendingQty(record) > 0)
+      .sort((first, second) => compareDates(second.createdAt, first.createdAt)),
+);
+
+export const selectItemPendingRecords = createAppSelector(
+  [selectPendingRecords, (_state, itemId: string) => itemId],
+  (records, itemId) => records.filter(record => record.itemId === itemId),
+);
 
 export const selectPendingByItemId = createAppSelector(
   [selectConditionRecordsById],
   recordsById => sumPendingByItemId(Object.values(recordsById)),
 );
+
+/** Returns the line that holds the record's evidence, unless its event was deleted. */
+export function selectSourceLine(
+  state: RootState,
+  { eventId, lineId }: ConditionRecord,
+): EventLine | undefined {
+  return eventId === undefined
+    ? undefined
+    : selectEvent(state, eventId)?.lines.find(line => line.id === lineId);
+}

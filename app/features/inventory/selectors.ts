@@ -1,8 +1,13 @@
+import type { RootState } from '@app/redux/createAppStore';
 import {
   createAppSelector,
+  selectCategories,
   selectCategoriesById,
+  selectClosedEventsById,
   selectItemsById,
+  selectOpenEventsById,
 } from '@app/redux/selectors';
+import { listItemBookings } from '@data/items/schedule';
 import { createSearchEntry, sortByName } from '@data/search';
 
 const selectSortedItems = createAppSelector([selectItemsById], itemsById =>
@@ -31,4 +36,50 @@ export const selectItemSearchEntries = createAppSelector(
         ...item.tags,
       ]),
     ),
+);
+
+/** The categories of the active items, in the user's order. */
+export const selectUsedCategories = createAppSelector(
+  [selectCategories, selectActiveItems],
+  (categories, items) => {
+    const usedIds = new Set(items.map(item => item.categoryId));
+    return categories.filter(category => usedIds.has(category.id));
+  },
+);
+
+/** The storage locations in use, the most used first. */
+export const selectLocationSearchEntries = createAppSelector(
+  [selectActiveItems],
+  items => {
+    const itemCounts = new Map<string, number>();
+    for (const { storageLocation } of items) {
+      if (storageLocation) {
+        itemCounts.set(
+          storageLocation,
+          (itemCounts.get(storageLocation) ?? 0) + 1,
+        );
+      }
+    }
+    return [...itemCounts]
+      .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+      .map(([location]) => createSearchEntry(location, [location]));
+  },
+);
+
+const selectItemIdArgument = (_state: RootState, itemId: string): string =>
+  itemId;
+
+/** The item's lines on open events, soonest first. */
+export const selectItemBookings = createAppSelector(
+  [selectOpenEventsById, selectItemIdArgument],
+  listItemBookings,
+);
+
+/** The item's delivered lines on closed events, newest first. */
+export const selectItemReturnHistory = createAppSelector(
+  [selectClosedEventsById, selectItemIdArgument],
+  (eventsById, itemId) =>
+    listItemBookings(eventsById, itemId)
+      .filter(({ line }) => line.qty > 0)
+      .reverse(),
 );

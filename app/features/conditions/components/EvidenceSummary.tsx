@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { StatusText } from '@app/components/StatusText';
+import { useFormatter } from '@app/hooks/useFormatter';
+import type { EventLine } from '@data/schema';
+
+/** A line's photo count and return note, or nothing when it has neither. */
+export function EvidenceSummary({
+  line,
+}: {
+  line: EventLine;
+}): ReactElement | null {
+  const { formatCount } = useFormatter();
+  const hasPhotos = line.photos.length > 0;
+  const text = [
+    hasPhotos && formatCount(line.photos.length, 'photo'),
+    line.returnNote,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return text === '' ? null : (
+    <StatusText
+      text={text}
+      tone="textSecondary"
+      icon={hasPhotos ? 'camera-outline' : 'text'}
+      numberOfLines={2}
+    />
+  );
+}

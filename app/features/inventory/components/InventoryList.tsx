@@ -1,0 +1,112 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { EmptyState } from '@app/components/EmptyState';
+import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { ScreenList } from '@app/components/ScreenList';
+import { SearchField } from '@app/components/SearchField';
+import { useAppSelector } from '@app/redux/hooks';
+import { SIZES, SPACING } from '@app/theme/tokens';
+import type { Item } from '@data/schema';
+
+import { useItemSearch } from '../hooks/useItemSearch';
+import { selectUsedCategories } from '../selectors';
+import { CategoryFilter } from './CategoryFilter';
+import { ArchivedItemsLink, NeedsAttentionLink } from './InventoryLinks';
+import { CARD_MARGIN, ItemCard } from './ItemCard';
+import { ItemRow } from './ItemRow';
+
+const MIN_COLUMN_WIDTH = 170;
+
+function useGridColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = Math.min(width, SIZES.contentWidth);
+  return Math.max(
+    2,
+    Math.floor(contentWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+  );
+}
+
+function renderCard({ item }: { item: Item }): ReactElement {
+  return <ItemCard item={item} />;
+}
+
+export function InventoryList({ isGrid }: { isGrid: boolean }): ReactElement {
+  const gridColumnCount = useGridColumnCount();
+  const categories = useAppSelector(selectUsedCategories);
+  const [query, setQuery] = useState('');
+  const [selectedCategoryId, setSelectedCategoryId] = useState<string>();
+  // The selected category can be deleted or lose its last item.
+  const categoryId = categories.find(({ id }) => id === selectedCategoryId)?.id;
+  const deferredQuery = useDeferredValue(query);
+  const items = useItemSearch(deferredQuery, categoryId);
+
+  function renderRow({
+    item,
+    index,
+  }: {
+    item: Item;
+    index: number;
+  }): ReactElement {
+    return (
+      <View style={[styles.inset, index === 0 && styles.firstRow]}>
+        <GroupedCell {...getCellPosition(index, items.length)}>
+          <ItemRow item={item} />
+        </GroupedCell>
+      </View>
+    );
+  }
+
+  function clearFilters(): void {
+    setQuery('');
+    setSelectedCategoryId(undefined);
+  }
+
+  return (
+    <ScreenList
+      // Row heights measured for one layout do not apply to the other.
+      key={isGrid ? 'grid' : 'list'}
+      data={items}
+      numColumns={isGrid ? gridColumnCount : 1}
+      renderItem={isGrid ? renderCard : renderRow}
+      keyExtractor={item => item.id}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={[styles.inset, styles.header]}>
+          <SearchField
+            label="Search inventory"
+            placeholder="Name, category, tag or note"
+            value={query}
+            onChangeText={setQuery}
+          />
+          <CategoryFilter
+            categoryId={categoryId}
+            onChange={setSelectedCategoryId}
+          />
+          {deferredQuery === '' && <NeedsAttentionLink />}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          title="No matching items"
+          message="Try another name, category, tag, location or note."
+          secondaryAction={{ label: 'Show all items', onPress: clearFilters }}
+        />
+      }
+      ListFooterComponent={
+        <View style={styles.inset}>
+          <ArchivedItemsLink />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The cards' margins make up the rest of the page margin.
+  content: { paddingHorizontal: SPACING.lg - CARD_MARGIN },
+  inset: { marginHorizontal: CARD_MARGIN },
+  header: { gap: SPACING.sm, marginBottom: CARD_MARGIN },
+  firstRow: { marginTop: CARD_MARGIN },
+});

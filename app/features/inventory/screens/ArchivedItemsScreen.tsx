@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@app/components/Button';
+import { EmptyState } from '@app/components/EmptyState';
+import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { Screen } from '@app/components/Screen';
+import { ScreenList } from '@app/components/ScreenList';
+import { ScreenScrollView } from '@app/components/ScreenScrollView';
+import { useAppSelector } from '@app/redux/hooks';
+import { SPACING } from '@app/theme/tokens';
+import type { Item } from '@data/schema';
+
+import { ItemRow } from '../components/ItemRow';
+import { useRestoreItem } from '../hooks/useRestoreItem';
+import { selectArchivedItems } from '../selectors';
+
+export function ArchivedItemsScreen(): ReactElement {
+  const items = useAppSelector(selectArchivedItems);
+  const restoreItem = useRestoreItem();
+
+  function renderRow({
+    item,
+    index,
+  }: {
+    item: Item;
+    index: number;
+  }): ReactElement {
+    return (
+      <GroupedCell {...getCellPosition(index, items.length)}>
+        <ItemRow
+          item={item}
+          trailing={
+            <Button
+              variant="text"
+              label="Restore"
+              accessibilityLabel={`Restore ${item.name}`}
+              onPress={() => restoreItem(item)}
+            />
+          }
+        />
+      </GroupedCell>
+    );
+  }
+
+  return (
+    <Screen title="Archived">
+      {items.length > 0 ? (
+        <ScreenList
+          data={items}
+          renderItem={renderRow}
+          keyExtractor={item => item.id}
+          contentContainerStyle={styles.content}
+        />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon="archive-outline"
+            tone="textSecondary"
+            title="Nothing archived"
+            message="Archive an item you no longer rent out, and it waits here with its history."
+          />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.md },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+
+import { HeaderButton } from '@app/components/HeaderButton';
+import { IconButton } from '@app/components/IconButton';
+import { Screen } from '@app/components/Screen';
+import { useActionMenu } from '@app/hooks/useActionMenu';
+import { useRuleAction } from '@app/hooks/useRuleAction';
+import type { ScreenProps } from '@app/navigation/types';
+import { useAppSelector } from '@app/redux/hooks';
+import { selectItem } from '@app/redux/selectors';
+import { archiveItem } from '@data/items/removeItem';
+import type { Item } from '@data/schema';
+
+import { ItemDetailList } from '../components/ItemDetailList';
+import { useRestoreItem } from '../hooks/useRestoreItem';
+
+export function ItemDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ItemDetail'>): ReactElement | null {
+  const { itemId } = route.params;
+  const item = useAppSelector(state => selectItem(state, itemId));
+  const showMenu = useActionMenu();
+  const runRule = useRuleAction();
+  const restoreItem = useRestoreItem();
+  const isDeleted = item === undefined;
+
+  useFocusEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  });
+
+  if (isDeleted) {
+    return null;
+  }
+
+  function openMenu(menuItem: Item): void {
+    showMenu({
+      actions: [
+        {
+          label: 'Duplicate',
+          onSelect: () =>
+            navigation.navigate('ItemEditor', { sourceItemId: itemId }),
+        },
+        {
+          label: 'Report damage',
+          onSelect: () => navigation.navigate('ConditionReport', { itemId }),
+        },
+        menuItem.archived
+          ? { label: 'Restore', onSelect: () => restoreItem(menuItem) }
+          : {
+              label: 'Archive',
+              onSelect: () =>
+                runRule(
+                  archiveItem,
+                  itemId,
+                  `Can’t archive “${menuItem.name}”`,
+                ),
+            },
+      ],
+    });
+  }
+
+  return (
+    <Screen
+      title=""
+      headerRight={
+        <>
+          <IconButton
+            icon="dots-horizontal"
+            label="More actions"
+            onPress={() => openMenu(item)}
+          />
+          <HeaderButton
+            label="Edit"
+            onPress={() => navigation.navigate('ItemEditor', { itemId })}
+          />
+        </>
+      }
+    >
+      <ItemDetailList item={item} />
+    </Screen>
+  );
+}

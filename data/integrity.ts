@@ -54,10 +54,10 @@ function* checkEvent(event: RentalEvent, records: BusinessRecords): Problems {
   ) {
     yield createValueProblem(`${name} lists an item twice.`);
   }
-  // A reopened event keeps its `closedAt`.
-  const hasBeenClosed = isClosed || event.closedAt !== undefined;
+  // A Returning event may have been closed, lost an item, and been reopened.
+  const allowsDeletedItems = isClosed || event.status === 'returning';
   for (const line of event.lines) {
-    if (!hasBeenClosed && !Object.hasOwn(records.items, line.itemId)) {
+    if (!allowsDeletedItems && !Object.hasOwn(records.items, line.itemId)) {
       yield createReferenceProblem(
         `${name} lists “${line.itemName}”, which isn’t in the inventory.`,
       );

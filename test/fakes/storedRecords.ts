@@ -1,11 +1,11 @@
 import { createAppStore } from '@app/redux/createAppStore';
 import { createRecordStorage } from '@app/redux/storage/recordStorage';
 import { loadRecords } from '@app/redux/thunks';
-import { getPhotoPath } from '@app/services/paths';
+import { getPhotoDirectory, getPhotoPath } from '@app/services/paths';
 import { listPhotoFileNames } from '@data/photoReferences';
 import type { BusinessRecords } from '@data/records';
 
-import type { FakeServices } from './createFakeServices';
+import { createFakeServices, type FakeServices } from './createFakeServices';
 import { writeFakeImage } from './images';
 
 /** Stores `records` and their photo files, then resets the database counters. */
@@ -36,4 +36,24 @@ export async function launchStore(services: FakeServices) {
   const store = createAppStore(services);
   await store.dispatch(loadRecords());
   return store;
+}
+
+/** Resolves to a new device that holds `records`, with its store loaded. */
+export async function launchSeededStore(records: BusinessRecords) {
+  const services = createFakeServices();
+  await seedRecords(services, records);
+  return { services, store: await launchStore(services) };
+}
+
+/** Returns the content of each file in the photo directory, by file name. */
+export function readStoredPhotos({ files }: FakeServices) {
+  const directory = getPhotoDirectory(files);
+  return Object.fromEntries(
+    files
+      .listPaths(directory)
+      .map(path => [
+        path.slice(directory.length + 1),
+        Buffer.from(files.getBytes(path)).toString(),
+      ]),
+  );
 }

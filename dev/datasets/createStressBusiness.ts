@@ -1,9 +1,9 @@
 import { LIMITS } from '@data/limits';
 import type { BusinessRecords } from '@data/records';
 
+import { createBusinessRecords } from './createBusinessRecords';
 import { createRandom } from './random';
 import {
-  createBusinessRecords,
   createEvent,
   createItem,
   type EventDefinition,

@@ -2,9 +2,9 @@ import { LIMITS } from '@data/limits';
 import type { BusinessRecords } from '@data/records';
 import type { EventStatus, Item, Kit, RentalEvent } from '@data/schema';
 
+import { createBusinessRecords } from './createBusinessRecords';
 import { createRandom, type Random } from './random';
 import {
-  createBusinessRecords,
   createEvent,
   createItem,
   type DatasetContext,

@@ -1,18 +1,6 @@
-import { CONDITIONS } from '@data/conditions/pending';
 import { addDaysToDate, convertDateToInstant } from '@data/dates';
-import { getConditionQty } from '@data/events/counts';
 import { INITIAL_RECORDS } from '@data/initialRecords';
-import { applyChanges, type BusinessRecords } from '@data/records';
-import type {
-  Category,
-  ConditionRecord,
-  EventLine,
-  Item,
-  Kit,
-  Photo,
-  RentalEvent,
-  Settings,
-} from '@data/schema';
+import type { EventLine, Item, Photo, RentalEvent } from '@data/schema';
 
 import {
   createPictureFileName,
@@ -140,61 +128,4 @@ export function createEvent(
     createdAt: getTimestamp(context, Math.min(startOffset, 0) - 21),
     closedAt: status === 'closed' ? updatedAt : undefined,
   };
-}
-
-/** Units are cleaned, repaired or found within this many days of a close. */
-const RESOLUTION_DAYS = 14;
-
-/** Returns the records that closing `events` writes, with the older ones resolved. */
-function createConditionRecords(
-  context: DatasetContext,
-  events: RentalEvent[],
-): ConditionRecord[] {
-  const resolvedBefore = addDaysToDate(context.today, -RESOLUTION_DAYS);
-  return events
-    .filter(event => event.status === 'closed')
-    .flatMap(event =>
-      event.lines.flatMap(line =>
-        CONDITIONS.filter(
-          condition => getConditionQty(line, condition) > 0,
-        ).map(condition => {
-          const qty = getConditionQty(line, condition);
-          return {
-            id: context.createId(),
-            itemId: line.itemId,
-            condition,
-            qty,
-            resolvedQty: event.endDate < resolvedBefore ? qty : 0,
-            writtenOffQty: 0,
-            eventId: event.id,
-            lineId: line.id,
-            eventName: event.name,
-            createdAt: line.updatedAt,
-          };
-        }),
-      ),
-    );
-}
-
-export interface BusinessDefinition {
-  items: Item[];
-  events: RentalEvent[];
-  kits: Kit[];
-  /** Added to the default categories. */
-  categories?: Category[];
-  settings: Partial<Settings>;
-}
-
-export function createBusinessRecords(
-  context: DatasetContext,
-  { items, events, kits, categories, settings }: BusinessDefinition,
-): BusinessRecords {
-  return applyChanges(INITIAL_RECORDS, {
-    items: { upsert: items },
-    categories: { upsert: categories },
-    events: { upsert: events },
-    conditionRecords: { upsert: createConditionRecords(context, events) },
-    kits: { upsert: kits },
-    settings: { ...INITIAL_RECORDS.settings, ...settings },
-  });
 }

@@ -31,15 +31,15 @@ const DRAPES = mirrorShape(
 );
 
 export const ARCH_PICTURES = {
-  whiteArch: () => drawStudio('#E6D6C9', 220) + FLORAL_ARCH,
+  whiteArch: (): string => drawStudio('#E6D6C9', 220) + FLORAL_ARCH,
 
-  whiteArchDetail: () =>
+  whiteArchDetail: (): string =>
     drawStudio('#E6D6C9') +
     positionShape([70, 170], FLORAL_ARCH, { scale: 2.5 }),
 
-  drapedArch: () => drawStudio('#D5E1D3', 220) + DRAPES + FLORAL_ARCH,
+  drapedArch: (): string => drawStudio('#D5E1D3', 220) + DRAPES + FLORAL_ARCH,
 
-  goldHoop: () =>
+  goldHoop: (): string =>
     drawStudio('#DCE6DA', 190) +
     mirrorShape(strokePath('M40 88L52 110M34 110H72', COLORS.brass, 5)) +
     strokePath('M0 -112A105 105 0 1 0 .1 -112', COLORS.gold, 6) +
@@ -47,7 +47,7 @@ export const ARCH_PICTURES = {
     drawGarland(6, index => getCirclePoint([0, -7], 103, 18 + index * 11)) +
     drawGarland(5, index => getCirclePoint([0, -7], 103, 212 + index * 11)),
 
-  hexagonArch: () =>
+  hexagonArch: (): string =>
     drawStudio('#F2E2D2', 210) +
     strokePath('M-60 -98H60L118 4L60 106H-60L-118 4Z', COLORS.timber, 13) +
     strokePath('M-52 -84H52L102 4L52 92H-52L-102 4Z', '#96683F', 4) +
@@ -55,7 +55,7 @@ export const ARCH_PICTURES = {
     drawGarland(4, index => [-104 + index * 14, 70 + index * 10]) +
     drawGarland(5, index => [52 + index * 11, -100 + index * 17]),
 
-  balloonArch: () =>
+  balloonArch: (): string =>
     drawStudio('#D9E4F2', 250) +
     drawBalloons(21, index => {
       if (index < 5) {

@@ -41,7 +41,7 @@ const WALL_FEET = mirrorShape(
 );
 
 export const BACKDROP_PICTURES = {
-  blushPanels: () =>
+  blushPanels: (): string =>
     drawStudio('#F7E9DF', 290) +
     drawPanel([-72, -62], 104, '#D98F80') +
     drawPanel([0, -114], 124, COLORS.blush) +
@@ -56,7 +56,7 @@ export const BACKDROP_PICTURES = {
     ) +
     drawBalloons(3, index => [-112 + index * 8, 90 - index * 24]),
 
-  flowerWall: () =>
+  flowerWall: (): string =>
     drawStudio('#E3E9DD', 250) +
     WALL_FEET +
     drawRectangle([-106, -110, 212, 212], COLORS.leaf, 8) +
@@ -73,7 +73,7 @@ export const BACKDROP_PICTURES = {
       );
     }),
 
-  shimmerWall: () =>
+  shimmerWall: (): string =>
     drawStudio('#E4DDEE', 250) +
     WALL_FEET +
     drawRectangle([-108, -112, 216, 216], COLORS.brass, 5) +

@@ -41,7 +41,7 @@ function drawCrateSlot(index: number): string {
 }
 
 export const EVIDENCE_PICTURES = {
-  crackedPlinth: () =>
+  crackedPlinth: (): string =>
     drawStudio(WALL_COLOR) +
     positionShape([0, 420], drawPlinth(160), { scale: 3 }) +
     fillPath('M14 -38L44 -50L78 -44L66 -14L44 -2L30 -20Z', '#B79B78') +
@@ -51,14 +51,14 @@ export const EVIDENCE_PICTURES = {
       2.5,
     ),
 
-  chippedCakeStand: () =>
+  chippedCakeStand: (): string =>
     drawStudio('#B9C4C2', 190) +
     positionShape([0, 112], CAKE_STAND, { scale: 1.8 }) +
     fillPath('M40 -8H100L90 18L72 38L58 14Z', '#C3CCCA') +
     strokePath('M58 14L38 20L28 12', '#8D8794', 1.5) +
     fillPath('M104 112L122 88L150 104L136 118Z', '#FFFFFF'),
 
-  stainedNapkin: () =>
+  stainedNapkin: (): string =>
     drawRectangle([-240, -180, 480, 360], '#D9C3A5') +
     repeatShape(5, index =>
       strokePath(`M-240 ${index * 80 - 160}H240`, '#C4AA87', 2),
@@ -76,7 +76,7 @@ export const EVIDENCE_PICTURES = {
       { degrees: -9 },
     ),
 
-  brokenLantern: () =>
+  brokenLantern: (): string =>
     drawStudio('#A9B0AE') +
     positionShape([0, 160], LANTERN, { scale: 2.1 }) +
     fillPath('M14 -52L34 -66L44 -40L50 -10L26 -22L8 -18Z', '#5F6664', 0.7) +
@@ -86,7 +86,7 @@ export const EVIDENCE_PICTURES = {
       1.6,
     ),
 
-  incompleteCrate: () =>
+  incompleteCrate: (): string =>
     drawRectangle([-240, -180, 480, 360], WALL_COLOR) +
     positionShape(
       [0, 0],

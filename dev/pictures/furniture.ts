@@ -52,12 +52,12 @@ function drawSofaBack(): string {
 }
 
 export const FURNITURE_PICTURES = {
-  goldChair: () =>
+  goldChair: (): string =>
     drawStudio('#F1E6CF', 160) +
     positionShape([0, 112], GOLD_CHAIR) +
     drawGarland(2, index => [42, -84 + index * 18]),
 
-  sofa: () =>
+  sofa: (): string =>
     drawStudio('#D8E2DC', 300) +
     mirrorShape(strokePath('M100 84L108 110', gold, 6)) +
     drawSofaBack() +
@@ -73,7 +73,7 @@ export const FURNITURE_PICTURES = {
     drawRectangle([-112, 34, 224, 32], COLORS.blush, 15) +
     mirrorShape(drawRectangle([106, 8, 30, 78], '#E29A9C', 15)),
 
-  peacockChair: () =>
+  peacockChair: (): string =>
     drawStudio('#EFD9CE', 190) +
     drawPampas([104, 110], 1) +
     fillPath('M-44 40C-150 -50 -70 -116 0 -116S150 -50 44 40Z', '#EFD5AB') +

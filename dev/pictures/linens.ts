@@ -28,7 +28,7 @@ const CANDLE =
   fillPath('M56 -104Q64 -92 56 -89Q48 -92 56 -104Z', '#F2A33A');
 
 export const LINEN_PICTURES = {
-  napkins: () =>
+  napkins: (): string =>
     drawStudio('#E6EDDF', 240) +
     repeatShape(6, drawFoldedNapkin) +
     drawRectangle([-10, -52, 20, 164], COLORS.cream) +
@@ -38,7 +38,7 @@ export const LINEN_PICTURES = {
       strokePath('M0 -54C20 -100 66 -66 0 -54L30 -18', COLORS.cream, 7),
     ),
 
-  tablecloth: () =>
+  tablecloth: (): string =>
     drawStudio('#E2D3D6', 290) +
     fillPath(
       'M-108 -16L-124 104Q-104 118 -82 110Q-60 122 -40 114Q0 126 40 114Q60 122 82 110Q104 118 124 104L108 -16Z',
@@ -52,7 +52,7 @@ export const LINEN_PICTURES = {
     fillPath('M-16 -44H16L10 -14H-10Z', COLORS.gold) +
     drawGarland(3, index => [index * 15 - 15, -58 - (index % 2) * 6]),
 
-  bunting: () =>
+  bunting: (): string =>
     drawRectangle([-240, -180, 480, 360], '#E3EDF3') +
     drawPennants([-20, -92], 540) +
     drawPennants([30, -14], 560, 2) +

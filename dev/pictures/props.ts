@@ -97,27 +97,27 @@ function drawDiscoBall(point: Point, scale: number): string {
 }
 
 export const PROP_PICTURES = {
-  plinths: () =>
+  plinths: (): string =>
     drawStudio('#CFD9EA', 270) +
     positionShape([0, FLOOR_Y - 4], drawPlinth(184)) +
     positionShape([-78, FLOOR_Y], drawPlinth(96)) +
     positionShape([78, FLOOR_Y], drawPlinth(138)) +
     drawGarland(2, index => [index * 18 - 9, -90]),
 
-  lanterns: () =>
+  lanterns: (): string =>
     drawStudio('#D6DED6', 260) +
     positionShape([-36, FLOOR_Y], LANTERN, { scale: 1.25 }) +
     positionShape([68, FLOOR_Y], LANTERN, { scale: 0.85 }) +
     drawGarland(2, index => [-100 + index * 20, 94 + index * 8]),
 
-  pampasVases: () =>
+  pampasVases: (): string =>
     drawStudio('#E5CDBF', 220) +
     drawPampas([-34, 26], 1.25) +
     positionShape([-34, FLOOR_Y], drawVase('#C4795E')) +
     drawPampas([62, 56], 0.75) +
     positionShape([62, FLOOR_Y], drawVase('#FFFFFF'), { scale: 0.66 }),
 
-  cakeStand: () =>
+  cakeStand: (): string =>
     drawStudio('#D3E5E2', 150) +
     drawCakeTier(-10, 144) +
     drawCakeTier(-68, 96) +
@@ -125,7 +125,7 @@ export const PROP_PICTURES = {
     drawGarland(2, index => [index * 20 - 16, -78]) +
     drawRose([56, -14], 13, COLORS.rose),
 
-  discoBalls: () =>
+  discoBalls: (): string =>
     drawRectangle([-240, -180, 480, 360], '#4A4178') +
     drawGlow(drawCircle([0, 0], 110, '#9A7FD0'), 36) +
     drawDiscoBall([104, -52], 0.62) +

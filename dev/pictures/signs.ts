@@ -42,7 +42,7 @@ function drawSprig(point: Point, degrees: number): string {
 }
 
 export const SIGN_PICTURES = {
-  neonHeart: () =>
+  neonHeart: (): string =>
     drawRectangle([-240, -180, 480, 360], '#2B2542') +
     mirrorShape(strokePath('M44 -180V-72', '#5A5278', 1.5)) +
     drawGlow(fillPath(HEART, '#FF5FAE', 0.35), 36) +
@@ -50,7 +50,7 @@ export const SIGN_PICTURES = {
     strokePath(HEART, '#FF8FC8', 9) +
     strokePath(HEART, '#FFF0F8', 3.5),
 
-  welcomeSign: () =>
+  welcomeSign: (): string =>
     drawStudio('#DDE6E8', 170) +
     strokePath('M0 -116V100', '#96683F', 6) +
     mirrorShape(strokePath('M4 -116L60 110', COLORS.timber, 7)) +
@@ -61,10 +61,10 @@ export const SIGN_PICTURES = {
     drawRectangle([-74, 54, 148, 8], COLORS.timber, 3) +
     drawGarland(3, index => [-56 + index * 15, -62 - index * 14]),
 
-  marqueeLetters: () =>
+  marqueeLetters: (): string =>
     drawStudio('#DDD3EC', 320) + MARQUEE_PATHS.map(drawMarqueeLetter).join(''),
 
-  chalkboard: () =>
+  chalkboard: (): string =>
     drawStudio('#EFE3CF', 190) +
     mirrorShape(strokePath('M50 -100L56 102', '#96683F', 8)) +
     fillPath('M-56 -102H56L70 72H-70Z', '#3F4A48') +
@@ -76,7 +76,7 @@ export const SIGN_PICTURES = {
       2.5,
     ),
 
-  logo: () =>
+  logo: (): string =>
     drawRectangle([-240, -240, 480, 480], '#FFFFFF') +
     drawCircle([0, 0], 172, '#FBE9E6') +
     strokePath(

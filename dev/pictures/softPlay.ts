@@ -32,7 +32,7 @@ const TOWER =
   strokePath('M80 -14H112M80 30H112', '#E4E6EE', 2);
 
 export const SOFT_PLAY_PICTURES = {
-  ballPit: () =>
+  ballPit: (): string =>
     drawStudio('#F8DFDA', 300) +
     '<ellipse cy="14" rx="132" ry="34" fill="#F1EAE8"/>' +
     drawBallRow(-24, 5) +
@@ -49,7 +49,7 @@ export const SOFT_PLAY_PICTURES = {
     drawSphere([66, -62], 14, COLORS.rose) +
     drawSphere([126, 108], 14, COLORS.sage),
 
-  bounceHouse: () =>
+  bounceHouse: (): string =>
     drawStudio('#CFE3EC', 290) +
     drawRectangle([-84, -50, 168, 130], '#EAF0F6') +
     mirrorShape(
@@ -68,7 +68,7 @@ export const SOFT_PLAY_PICTURES = {
     drawRectangle([-46, 92, 92, 26], '#EEF0F6', 13) +
     drawBalloons(3, index => [-118, 92 - index * 24]),
 
-  playTent: () =>
+  playTent: (): string =>
     drawStudio('#DCE5D5', 250) +
     mirrorShape(strokePath('M-16 -118L100 110', COLORS.timber, 6)) +
     fillPath('M-8 -82H8L104 108H-104Z', COLORS.cream) +

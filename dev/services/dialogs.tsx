@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 
 import type { AlertOptions, DialogService } from '@app/services/types';
 
-import { AlertDialog, type AlertButton } from '../components/AlertDialog';
+import { type AlertButton, AlertDialog } from '../components/AlertDialog';
 
 const CONFIRM_VALUE = 'confirm';
 

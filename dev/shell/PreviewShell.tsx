@@ -7,11 +7,11 @@ import {
   type PreviewOptions,
   readPreviewOptions,
 } from '../previewOptions';
+import { dialogs } from '../services/dialogs';
 import {
   clearBrowserStorage,
   openBrowserStorage,
 } from '../storage/browserStorage';
-import { dialogs } from '../services/dialogs';
 import { FaultSwitches } from './FaultSwitches';
 import { PhoneFrame } from './PhoneFrame';
 

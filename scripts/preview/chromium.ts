@@ -10,7 +10,7 @@ const EXECUTABLE_NAMES = [
 
 /** Returns `CHROMIUM_PATH`, else the first Chromium executable on `PATH`. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap(name =>

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-
 import sirv from 'sirv';
 
 import { REPOSITORY_DIRECTORY, runExpoCli } from './expoCli';
@@ -13,7 +12,7 @@ export interface PreviewServer {
   close(): void;
 }
 
-/** Builds a static copy of the preview into `build/` and returns its directory. */
+/** Builds a static copy of the preview and returns its directory. */
 export async function exportPreview(
   mode: 'development' | 'production',
 ): Promise<string> {

@@ -1,6 +1,5 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
-
 import { chromium } from '@playwright/test';
 import { z } from 'zod';
 

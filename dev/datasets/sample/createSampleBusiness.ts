@@ -1,13 +1,9 @@
 import type { BusinessRecords } from '@data/records';
 
 import { createPictureFileName } from '../../pictures/catalog';
+import { createBusinessRecords } from '../createBusinessRecords';
 import { createRandom } from '../random';
-import {
-  createBusinessRecords,
-  createEvent,
-  createItem,
-  getTimestamp,
-} from '../recordFactory';
+import { createEvent, createItem, getTimestamp } from '../recordFactory';
 import {
   defineClosedEvents,
   defineOpenEvents,

@@ -21,7 +21,7 @@ export function readDeviceState(services: Services): DeviceState {
   };
 }
 
-// `createAppStore` preloads this slice from `readDeviceState`.
+// `createAppStore` fills this slice from `readDeviceState`.
 const initialState: DeviceState = {
   today: '',
   languageTag: '',

@@ -22,13 +22,11 @@ function ExportAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
     <Screen
       title="Export backup"
       headerLeft={
-        !isDelivered && (
-          <HeaderButton
-            label="Cancel"
-            isDisabled={isSaving}
-            onPress={navigation.goBack}
-          />
-        )
+        <HeaderButton
+          label={isDelivered ? 'Close' : 'Cancel'}
+          isDisabled={isSaving}
+          onPress={navigation.goBack}
+        />
       }
       footer={
         step.name === 'ready' && (

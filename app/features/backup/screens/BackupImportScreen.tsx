@@ -39,13 +39,11 @@ export function BackupImportScreen(): ReactElement {
     <Screen
       title="Import backup"
       headerLeft={
-        !isRestored && (
-          <HeaderButton
-            label="Cancel"
-            isDisabled={isRestoring}
-            onPress={navigation.goBack}
-          />
-        )
+        <HeaderButton
+          label={isRestored ? 'Close' : 'Cancel'}
+          isDisabled={isRestoring}
+          onPress={navigation.goBack}
+        />
       }
       footer={
         step.name === 'preview' && (

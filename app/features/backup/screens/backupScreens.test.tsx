@@ -241,8 +241,9 @@ describe('recovery', () => {
     services.databases.failAlways('getMany');
     await launchApp(services);
     await press('Try again');
-    expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
+    expect(getOpenDialog().title).toBe('Still can’t open your data');
 
+    await pressDialogButton('OK');
     services.databases.clearFaults();
     await press('Try again');
     expect(screen.getByText('Garden wedding')).toBeOnTheScreen();

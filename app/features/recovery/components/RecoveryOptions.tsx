@@ -1,12 +1,10 @@
-import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
 import { GroupedRow } from '@app/components/GroupedRow';
 import { GroupedSection } from '@app/components/GroupedSection';
 import { IconTile } from '@app/components/IconTile';
-import { Notice } from '@app/components/Notice';
-import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useExclusiveTask } from '@app/hooks/useExclusiveTask';
 import { useAppDispatch, useAppSelector, useAppStore } from '@app/redux/hooks';
 import { selectLoadStatus } from '@app/redux/storageSlice';
@@ -44,28 +42,26 @@ export function RecoveryOptions({
   const isNewerVersion = useAppSelector(selectLoadStatus) === 'newerVersion';
   const loading = useExclusiveTask();
   const sharing = useExclusiveTask();
-  const [errorMessage, setErrorMessage] = useState<string>();
-  useAnnouncement(errorMessage);
 
   async function retryLoad(): Promise<void> {
-    setErrorMessage(undefined);
     await dispatch(loadRecords());
     if (selectLoadStatus(store.getState()) !== 'ready') {
-      setErrorMessage(
-        isNewerVersion
-          ? 'This version still can’t open your data.'
-          : 'That didn’t work. Restarting the phone may help.',
-      );
+      services.dialogs.showAlert({
+        title: 'Still can’t open your data',
+        message: isNewerVersion
+          ? 'Install the latest version of Bunting.'
+          : 'Restarting the phone or freeing up space may help.',
+      });
     }
   }
 
   async function shareCopy(): Promise<void> {
-    setErrorMessage(undefined);
-    await shareStoredRows(services).catch(() =>
-      setErrorMessage(
-        'Couldn’t make a copy. Free up space on this phone and try again.',
-      ),
-    );
+    await shareStoredRows(services).catch(() => {
+      services.dialogs.showAlert({
+        title: 'Couldn’t make a copy',
+        message: 'Free up space on this phone and try again.',
+      });
+    });
   }
 
   return (
@@ -79,13 +75,6 @@ export function RecoveryOptions({
           onPress: () => loading.runTask(retryLoad),
         }}
       />
-      {errorMessage && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="danger"
-          message={errorMessage}
-        />
-      )}
       <GroupedSection title="Other options">
         <GroupedRow
           leading={<IconTile icon="backup-restore" tone="success" />}

@@ -6,9 +6,14 @@ import { createFormatter } from '@data/formatter';
 import { INITIAL_RECORDS } from '@data/initialRecords';
 import type { RuleContext } from '@data/rule';
 import { readSpreadsheet } from '@data/spreadsheets/files/readSpreadsheet';
+import { findHeaderRowIndex } from '@data/spreadsheets/headers';
 import { planImport } from '@data/spreadsheets/importPlan';
 import { detectMapping } from '@data/spreadsheets/mapping';
-import { assertFileSize, type Sheet } from '@data/spreadsheets/sheet';
+import {
+  assertFileSize,
+  MAX_HEADER_ROW_COUNT,
+  type Sheet,
+} from '@data/spreadsheets/sheet';
 
 function createFreshInstallContext(): RuleContext {
   const now = new Date().toISOString();
@@ -26,9 +31,16 @@ function createFreshInstallContext(): RuleContext {
   };
 }
 
+function hasHeader({ rows }: Sheet): boolean {
+  return findHeaderRowIndex(rows.slice(0, MAX_HEADER_ROW_COUNT)) !== undefined;
+}
+
+/** Without `sheetName`, returns the only sheet, or the only one with a header. */
 function selectSheet(sheets: Sheet[], sheetName?: string): Sheet {
-  const [sheet, otherSheet] = sheets.filter(
-    ({ name }) => sheetName === undefined || name === sheetName,
+  const [sheet, otherSheet] = sheets.filter(candidate =>
+    sheetName === undefined
+      ? sheets.length === 1 || hasHeader(candidate)
+      : candidate.name === sheetName,
   );
   if (!sheet || otherSheet) {
     const sheetNames = sheets.map(({ name }) => JSON.stringify(name));

@@ -14,12 +14,19 @@ const AMOUNT_UNIT = /\s?\/?\s?(ea|each)\.?$/i;
 const MAX_EXCERPT_LENGTH = 40;
 
 export function readText(cell: Cell): string {
-  return unescapeFormula(getCellText(cell));
+  return unescapeFormula(getCellText(cell)).trim();
 }
 
-/** Replaces line breaks, which a one-line field cannot show. */
+export function normalizeLineEndings(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
+}
+
+export function removeLineBreaks(text: string): string {
+  return text.replace(/[\r\n\t]+/g, ' ');
+}
+
 export function readSingleLineText(cell: Cell): string {
-  return readText(cell).replace(/[\r\n\t]+/g, ' ');
+  return removeLineBreaks(readText(cell));
 }
 
 /** Shortens `text` for use in a message. */
@@ -31,12 +38,17 @@ export function getExcerpt(text: string): string {
 
 export function parseQuantityCell(
   cell: Cell,
-  groupSeparators?: readonly NumberSeparator[],
+  groupSeparators: readonly NumberSeparator[] = [','],
 ): ParsedNumber {
-  const parsed: ParsedNumber =
-    typeof cell === 'number'
-      ? { isValid: true, value: cell }
-      : parseNumber(readText(cell).replace(QUANTITY_UNIT, ''), groupSeparators);
+  if (typeof cell === 'number') {
+    return { isValid: true, value: cell };
+  }
+  const text = readText(cell).replace(QUANTITY_UNIT, '');
+  // A quantity cannot be 1.2, so `1,200` has one reading; `2,000` can have two.
+  const parsed = parseNumber(
+    text,
+    text.endsWith(',000') ? groupSeparators : [',', ...groupSeparators],
+  );
   // The general message suggests a decimal, which a quantity cannot be.
   return !parsed.isValid && parsed.cause === 'unreadable'
     ? { ...parsed, message: 'Enter a whole number.' }

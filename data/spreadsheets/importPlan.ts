@@ -1,11 +1,13 @@
 import { createStockIndex } from '../availability';
+import type { Formatter } from '../formatter';
 import { BLANK_ITEM_FIELDS } from '../items/saveItem';
 import { validateItem } from '../items/validateItem';
 import { LIMITS } from '../limits';
 import type { RecordChanges } from '../records';
 import type { RuleContext, ValidationIssue } from '../rule';
 import type { Category, Item } from '../schema';
-import { type Field, FIELD_LABELS, FIELDS } from './fields';
+import { normalizeLineEndings, removeLineBreaks } from './cells';
+import { type Field, FIELDS } from './fields';
 import {
   parseItemRows,
   parseTags,
@@ -73,14 +75,15 @@ function listChangedFields(
   const isSameValue: Record<Field, boolean> = {
     id: true,
     // A row that matched by name keeps the stored spelling.
-    name: values.id !== item.id || values.name === item.name,
+    name: values.id !== item.id || values.name === removeLineBreaks(item.name),
     categoryName:
       getNameKey(values.categoryName ?? '') === getNameKey(categoryName),
     totalQty: values.totalQty === item.totalQty,
     replacementValue: values.replacementValue === item.replacementValue,
-    tags: values.tags?.join() === parseTags(item.tags.join()).join(),
-    storageLocation: values.storageLocation === item.storageLocation,
-    notes: values.notes === item.notes.replace(/\r\n?/g, '\n'),
+    tags: values.tags?.join() === parseTags(item.tags.join(', ')).join(),
+    storageLocation:
+      values.storageLocation === removeLineBreaks(item.storageLocation ?? ''),
+    notes: values.notes === normalizeLineEndings(item.notes),
   };
   return FIELDS.filter(
     field => values[field] !== undefined && !isSameValue[field],
@@ -132,18 +135,19 @@ function planItem(
   };
 }
 
+/** Each cell is valid on its own here, so `issue` is a stock guard or a combined limit. */
 function describeIssue(
   { field, message }: ValidationIssue,
   { item, rowNumbers }: PlannedItem,
+  { formatNumber }: Formatter,
 ): string {
-  const label =
-    FIELDS.filter(candidate => candidate === field).map(
-      match => FIELD_LABELS[match],
-    )[0] ?? 'This item';
-  const scope =
-    rowNumbers.length > 1 ? ' with the rows of this name combined' : '';
-  const value = field === 'totalQty' ? item.totalQty : 'too long';
-  return `${label} is ${value}${scope}. ${message}`;
+  return [
+    rowNumbers.length > 1 && 'Rows with this name are combined.',
+    field === 'totalQty' && `Quantity is ${formatNumber(item.totalQty)}.`,
+    message,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /**
@@ -178,7 +182,7 @@ export function planImport(
       stock,
     );
     if (issue) {
-      const message = describeIssue(issue, plannedItem);
+      const message = describeIssue(issue, plannedItem, context.formatter);
       for (const { rowNumber, values } of group.rows) {
         rejectedRows.push({ rowNumber, name: values.name, message });
       }

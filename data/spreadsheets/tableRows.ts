@@ -24,6 +24,9 @@ const TOTAL_LABEL = new RegExp(
 /** A sentence, a `Label: value` pair or a starred remark. */
 const FOOTNOTE_TEXT = /^[*#†©(]|:|[.!]$|\d{4}|(\s\S+){4}/;
 
+/** Nothing, or a line drawn with characters: `-----`. */
+const BLANK_OR_RULE_LINE = /^([-=_*~`]{3,})?$/;
+
 function normalizeLabel(text: string): string {
   return text
     .slice(0, MAX_TOTAL_LABEL_LENGTH)
@@ -77,8 +80,8 @@ export function selectTableRows(
   for (const [rowIndex, cells] of rows.entries()) {
     const isSkipped =
       rowIndex < startIndex ||
-      mappedIndexes.every(
-        index => readText(getMappedCell(cells, index)) === '',
+      mappedIndexes.every(index =>
+        BLANK_OR_RULE_LINE.test(readText(getMappedCell(cells, index))),
       ) ||
       isTotalRow(cells) ||
       (header !== undefined && isRepeatedHeader(cells, header));

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { normalizeLineEndings } from '../cells';
 import { findHeaderRowIndex } from '../headers';
 import {
   MAX_COLUMN_COUNT,
@@ -48,7 +49,7 @@ export function readDelimitedText(bytes: Uint8Array): Sheet {
   const decodedText = decodeText(bytes);
   assertDelimitedText(decodedText);
   // Papa Parse accepts one kind of line ending per file.
-  const text = removeTrailingEmptyRows(decodedText).replace(/\r\n?/g, '\n');
+  const text = normalizeLineEndings(removeTrailingEmptyRows(decodedText));
   const delimiter = getDelimiter(text);
   const { data: rows, errors } = Papa.parse<string[]>(text, {
     delimiter,

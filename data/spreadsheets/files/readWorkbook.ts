@@ -1,9 +1,12 @@
 import { strFromU8, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
+import { LIMITS } from '../../limits';
+import { normalizeLineEndings } from '../cells';
 import {
   type Cell,
   MAX_COLUMN_COUNT,
+  MAX_HEADER_ROW_COUNT,
   MAX_ROW_NUMBER,
   type Sheet,
   SpreadsheetError,
@@ -30,15 +33,20 @@ function getColumnNumber(letters: string): number {
 function measureGrid(xml: string): number {
   let lastRowNumber = 0;
   let rowCount = 0;
+  let filledRowCount = 0;
   let columnCount = 0;
   for (const [, letters, digits, emptyMark] of xml.matchAll(ADDRESSED_TAG)) {
     lastRowNumber = Math.max(lastRowNumber, Number(digits));
     if (letters && !emptyMark) {
+      filledRowCount += lastRowNumber > rowCount ? 1 : 0;
       rowCount = lastRowNumber;
       columnCount = Math.max(columnCount, getColumnNumber(letters));
     }
   }
-  if (rowCount > MAX_ROW_NUMBER) {
+  if (
+    rowCount > MAX_ROW_NUMBER ||
+    filledRowCount > MAX_HEADER_ROW_COUNT + LIMITS.spreadsheetRows
+  ) {
     throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
   }
   if (columnCount > MAX_COLUMN_COUNT) {
@@ -66,7 +74,7 @@ function convertCell(value: CellValue | null): Cell {
   }
   return typeof value === 'number'
     ? Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))
-    : String(value ?? '').replace(/\r\n?/g, '\n');
+    : normalizeLineEndings(String(value ?? ''));
 }
 
 /** Reads the visible sheets of an .xlsx file. */

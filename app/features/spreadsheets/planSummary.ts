@@ -1,0 +1,96 @@
+import type { Formatter } from '@data/formatter';
+import { type Field, FIELD_LABELS } from '@data/spreadsheets/fields';
+import type { ImportPlan, PlannedItem } from '@data/spreadsheets/importPlan';
+import type { RejectedRow } from '@data/spreadsheets/itemRows';
+
+export type Outcome = PlannedItem['status'] | 'rejected';
+export type RowsByOutcome = Record<Outcome, (PlannedItem | RejectedRow)[]>;
+
+const MAX_LISTED_COUNT = 4;
+
+export function groupRowsByOutcome({
+  plannedItems,
+  rejectedRows,
+}: ImportPlan): RowsByOutcome {
+  const filterItems = (status: Outcome): PlannedItem[] =>
+    plannedItems.filter(item => item.status === status);
+  return {
+    new: filterItems('new'),
+    updated: filterItems('updated'),
+    unchanged: filterItems('unchanged'),
+    rejected: rejectedRows,
+  };
+}
+
+function formatShortList(texts: string[], { formatNumber }: Formatter): string {
+  const listedText = texts.slice(0, MAX_LISTED_COUNT).join(', ');
+  const otherCount = texts.length - MAX_LISTED_COUNT;
+  return otherCount > 0
+    ? `${listedText} and ${formatNumber(otherCount)} more`
+    : listedText;
+}
+
+export function describeRowNumbers(
+  rowNumbers: number[],
+  formatter: Formatter,
+): string {
+  return `Rows ${formatShortList(rowNumbers.map(String), formatter)} combined`;
+}
+
+export function describeCombinedRows(
+  { plannedItems }: ImportPlan,
+  { formatCount }: Formatter,
+): string | undefined {
+  const itemCount = plannedItems.filter(
+    item => item.rowNumbers.length > 1,
+  ).length;
+  return itemCount > 0
+    ? `${formatCount(itemCount, 'name appears', 'names appear')} on several rows. Their quantities are added together.`
+    : undefined;
+}
+
+export function describeNewCategories(
+  { newCategories }: ImportPlan,
+  formatter: Formatter,
+): string | undefined {
+  const names = newCategories.map(({ name }) => `“${name}”`);
+  const label = names.length === 1 ? 'New category' : 'New categories';
+  return names.length > 0
+    ? `${label}: ${formatShortList(names, formatter)}`
+    : undefined;
+}
+
+function describeChange(
+  field: Field,
+  { item, storedItem, categoryName }: PlannedItem,
+  { formatMoney, formatNumber }: Formatter,
+): string {
+  const changes: Partial<Record<Field, string>> = {
+    name: `was “${storedItem?.name}”`,
+    categoryName: `is now ${categoryName}`,
+    totalQty: `was ${formatNumber(storedItem?.totalQty ?? 0)}`,
+    replacementValue: `is now ${formatMoney(item.replacementValue ?? 0)}`,
+    storageLocation: `is now ${item.storageLocation}`,
+  };
+  return `${FIELD_LABELS[field]} ${changes[field] ?? 'replaced'}`;
+}
+
+/** Lists what changes on an updated item, else the item's details. */
+export function describeItem(
+  plannedItem: PlannedItem,
+  formatter: Formatter,
+): string {
+  const { status, changedFields, categoryName, item } = plannedItem;
+  const parts =
+    status === 'updated'
+      ? changedFields.map(field =>
+          describeChange(field, plannedItem, formatter),
+        )
+      : [
+          categoryName,
+          item.replacementValue !== undefined &&
+            `${formatter.formatMoney(item.replacementValue)} each`,
+          item.storageLocation,
+        ];
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,76 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { HeaderButton } from '@app/components/HeaderButton';
+import type { ScreenProps } from '@app/navigation/types';
+
+import { FileStep } from '../components/FileStep';
+import { MappingStep } from '../components/MappingStep';
+import { PreviewStep } from '../components/PreviewStep';
+import { ProgressStep } from '../components/ProgressStep';
+import { ReportStep } from '../components/ReportStep';
+import { SheetStep } from '../components/SheetStep';
+import { useSpreadsheetImport } from '../hooks/useSpreadsheetImport';
+
+export function SpreadsheetImportScreen({
+  navigation,
+}: ScreenProps<'SpreadsheetImport'>): ReactElement {
+  const { step, isBusy, errorMessage, ...actions } = useSpreadsheetImport();
+  // The write cannot be cancelled, and its outcome must be seen.
+  usePreventRemove(step.name === 'progress', () => {});
+
+  const cancelButton = (
+    <HeaderButton label="Cancel" onPress={navigation.goBack} />
+  );
+  const stepProps = {
+    errorMessage,
+    headerLeft: (
+      <HeaderButton label="Back" onPress={actions.showPreviousStep} />
+    ),
+    headerRight: cancelButton,
+  };
+
+  switch (step.name) {
+    case 'file':
+      return (
+        <FileStep
+          headerLeft={cancelButton}
+          errorMessage={errorMessage}
+          isBusy={isBusy}
+          onChoose={actions.chooseFile}
+        />
+      );
+    case 'sheet':
+      return (
+        <SheetStep
+          {...stepProps}
+          file={step.file}
+          onChoose={sheet => actions.chooseSheet(step.file, sheet)}
+        />
+      );
+    case 'mapping':
+      return (
+        <MappingStep
+          {...stepProps}
+          source={step.source}
+          isBusy={isBusy}
+          onChange={mapping =>
+            actions.changeMapping({ ...step.source, mapping })
+          }
+          onContinue={() => actions.showPreview(step.source)}
+        />
+      );
+    case 'preview':
+      return (
+        <PreviewStep
+          {...stepProps}
+          plan={step.plan}
+          onImport={() => actions.startImport(step.source)}
+        />
+      );
+    case 'progress':
+      return <ProgressStep fraction={step.fraction} />;
+    case 'report':
+      return <ReportStep plan={step.plan} onClose={navigation.goBack} />;
+  }
+}

@@ -1,0 +1,96 @@
+import { assignColumn, detectMapping, summarizeColumns } from './mapping';
+import type { Row } from './sheet';
+
+function detectColumns(...rows: Row[]) {
+  return detectMapping({ name: '', rows }).columnIndexes;
+}
+
+describe('detectMapping', () => {
+  it.each([
+    [' ITEM NAME ', 'name'],
+    ['HB.name', 'name'],
+    ['assetTypes_name', 'name'],
+    ['Description', 'name'],
+    ['Category name', 'categoryName'],
+    ['Product type', 'categoryName'],
+    ['totalQty', 'totalQty'],
+    ['Qty. on hand', 'totalQty'],
+    ['Quantité', 'totalQty'],
+    ['Replacement cost (USD)', 'replacementValue'],
+    ['Price per unit', 'replacementValue'],
+    ['storage_location', 'storageLocation'],
+    ['Keywords', 'tags'],
+  ])('maps the header %j to %s', (header, field) => {
+    expect(
+      detectColumns([header, 'Comments', 'Bunting ID'], ['1', '1', '1']),
+    ).toEqual({ [field]: 0, notes: 1, id: 2 });
+  });
+
+  it.each([
+    'Supplier name',
+    'Min quantity',
+    'Total value',
+    'Value (total)',
+    'Rental price',
+    'Asset tag',
+    'Item #',
+    'ID',
+  ])('leaves the header %j unmapped', header => {
+    expect(detectColumns([header, 'Item'], ['1', 'Arch'])).toEqual({ name: 1 });
+  });
+
+  it('reads Description as notes when there is a name column', () => {
+    expect(detectColumns(['Description', 'Item'], ['Tall', 'Arch'])).toEqual({
+      name: 1,
+      notes: 0,
+    });
+  });
+
+  it.each([
+    ['Price when Value is the row total', 45, 2],
+    ['Value when Price is unrelated', 60, 3],
+  ])('takes %s', (_description, value, expectedIndex) => {
+    const columnIndexes = detectColumns(
+      ['Name', 'Qty', 'Price', 'Value'],
+      ['Vase', 10, 4.5, value],
+    );
+
+    expect(columnIndexes.replacementValue).toBe(expectedIndex);
+  });
+
+  it('finds the header below a title that is also a header word', () => {
+    const rows = [['Inventory'], [], ['Item', 'Qty'], ['Arch', 2]];
+
+    expect(detectMapping({ name: '', rows }).firstRowIndex).toBe(2);
+  });
+});
+
+describe('assignColumn', () => {
+  it('takes the column away from the field that had it', () => {
+    const mapping = {
+      firstRowIndex: 0,
+      hasHeader: true,
+      columnIndexes: { name: 0, notes: 1 },
+    };
+
+    expect(assignColumn(mapping, 'name', 1).columnIndexes).toEqual({ name: 1 });
+  });
+});
+
+describe('summarizeColumns', () => {
+  it('labels columns by letter when there is no header', () => {
+    const sheet = {
+      name: '',
+      rows: [
+        ['Arch', ''],
+        ['Sign', 3],
+      ],
+    };
+    const mapping = { firstRowIndex: 0, hasHeader: false, columnIndexes: {} };
+
+    expect(summarizeColumns(sheet, mapping)).toEqual([
+      { label: 'Column A', sampleText: 'Arch' },
+      { label: 'Column B', sampleText: '3' },
+    ]);
+  });
+});

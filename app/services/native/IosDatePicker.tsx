@@ -15,6 +15,8 @@ export function IosDatePicker({
   const palette = usePalette();
   return (
     <DateTimePicker
+      // A mounted picker applies `value` first, clamped to its previous minimum.
+      key={minimumDate}
       accessibilityLabel={accessibilityLabel}
       mode="date"
       display="compact"

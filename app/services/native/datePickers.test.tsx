@@ -57,6 +57,17 @@ describe.each([
   });
 });
 
+it('replaces the iOS picker when the minimum date changes', () => {
+  render(<IosDatePicker {...PROPS} />);
+  const previousPicker = screen.UNSAFE_getByType(DateTimePicker);
+
+  screen.rerender(
+    <IosDatePicker {...PROPS} value="2027-06-02" minimumDate="2027-06-01" />,
+  );
+
+  expect(screen.UNSAFE_getByType(DateTimePicker)).not.toBe(previousPicker);
+});
+
 it('shows the date on Android without opening the dialog', () => {
   render(<AndroidDatePicker {...PROPS} />);
 

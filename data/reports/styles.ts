@@ -213,7 +213,7 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
       margin-top: 8px;
     }
     .evidence {
-      padding-bottom: 16px;
+      margin-bottom: 16px;
     }
     .evidence-title {
       align-items: baseline;

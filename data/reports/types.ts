@@ -11,7 +11,7 @@ export interface EmbeddedImage {
 }
 
 /** Hex colours. */
-export type ReportColors = Record<
+type ReportColors = Record<
   | 'textPrimary'
   | 'textSecondary'
   | 'separator'
@@ -60,7 +60,7 @@ export interface TableColumn {
   width?: number;
 }
 
-export interface TableGroup {
+interface TableGroup {
   title?: string;
   rows: Block[];
 }

@@ -6,15 +6,16 @@ export interface PhotoNotice {
   isPermissionDenied?: boolean;
 }
 
+// The system can terminate the app when a permission changes, which would lose a draft.
 export const PHOTO_NOTICES = {
   cameraDenied: {
     message:
-      'Bunting needs camera access to take photos. Save your changes, then allow it in Settings.',
+      'Camera access is off. Save any changes, then allow it in Settings.',
     isPermissionDenied: true,
   },
   libraryDenied: {
     message:
-      'Bunting needs access to your photo library. Save your changes, then allow it in Settings.',
+      'Photo access is off. Save any changes, then allow it in Settings.',
     isPermissionDenied: true,
   },
   cameraUnavailable: {

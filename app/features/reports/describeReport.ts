@@ -15,9 +15,9 @@ export function describeReport(
   const unitsText = formatCount(getEventTotals(event).qty, 'unit');
   switch (kind) {
     case 'record':
-      return `For your files: ${itemsText}, ${unitsText}, with all counts, notes and photos.`;
+      return `For your files: ${itemsText}, ${unitsText}, with notes and photos.`;
     case 'packingList':
-      return `For the crew: ${itemsText}, ${unitsText}, with tick boxes and locations.`;
+      return `For the crew: ${itemsText}, ${unitsText}, by location.`;
     case 'customerReport':
       return `For the customer: ${formatCount(listAffectedLines(event).length, 'item')} with dirty, damaged or missing units. Return notes are included; event notes aren’t.`;
   }

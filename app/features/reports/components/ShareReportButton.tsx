@@ -15,14 +15,12 @@ export function ShareReportButton({
 
   async function shareReport(): Promise<void> {
     if (path) {
-      await share
-        .shareFile({ path, mimeType: 'application/pdf' })
-        .catch(() =>
-          dialogs.showAlert({
-            title: 'Couldn’t share the PDF',
-            message: 'Try again.',
-          }),
-        );
+      await share.shareFile({ path, mimeType: 'application/pdf' }).catch(() =>
+        dialogs.showAlert({
+          title: 'Couldn’t share the PDF',
+          message: 'Try again.',
+        }),
+      );
     }
   }
 

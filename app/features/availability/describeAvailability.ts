@@ -1,3 +1,4 @@
+import { formatPendingQty } from '@app/features/conditions/conditionText';
 import type { Availability } from '@data/availability';
 import {
   getOutOfServiceQty,
@@ -45,10 +46,12 @@ export function getStockStatus(
 /** `2 damaged, 1 missing`; empty when every unit is in service. */
 export function describeOutOfService(
   pending: PendingQuantities,
-  { formatNumber }: Formatter,
+  formatter: Formatter,
 ): string {
   return (['damaged', 'missing'] as const)
     .filter(condition => pending[condition] > 0)
-    .map(condition => `${formatNumber(pending[condition])} ${condition}`)
+    .map(condition =>
+      formatPendingQty(condition, pending[condition], formatter),
+    )
     .join(', ');
 }

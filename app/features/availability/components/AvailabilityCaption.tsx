@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@app/components/AppText';
 import { StatusText } from '@app/components/StatusText';
+import { formatPendingQty } from '@app/features/conditions/conditionText';
 import { selectPendingByItemId } from '@app/features/conditions/selectors';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
@@ -66,11 +67,17 @@ export function AvailabilityCaption({
           </AppText>
         )}
       </AppText>
-      {(isDetailed || status) && causes.length > 0 && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {causes.join(' · ')}
-        </AppText>
-      )}
+      {(isDetailed || status) &&
+        causes.map(cause => (
+          <AppText
+            key={cause}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={isDetailed ? 4 : 2}
+          >
+            {cause}
+          </AppText>
+        ))}
       {overdueNames !== '' && (
         <StatusText
           text={`Overdue from ${overdueNames}`}
@@ -81,7 +88,7 @@ export function AvailabilityCaption({
       )}
       {pending.dirty > 0 && (
         <StatusText
-          text={`${formatter.formatCount(pending.dirty, 'needs', 'need')} washing`}
+          text={formatPendingQty('dirty', pending.dirty, formatter)}
           tone="warning"
         />
       )}

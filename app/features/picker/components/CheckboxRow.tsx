@@ -1,10 +1,9 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@app/components/AppText';
 import { Icon } from '@app/components/Icon';
 import { Touchable } from '@app/components/Touchable';
-import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import { useServices } from '@app/services/ServicesContext';
 import { SPACING } from '@app/theme/tokens';
 
@@ -22,6 +21,9 @@ interface CheckboxRowProps {
   children?: ReactNode;
 }
 
+/** Below this width a checkbox, a picture and a stepper leave no room for one word. */
+const MINIMUM_INLINE_WIDTH = 375;
+
 export function CheckboxRow({
   title,
   picture,
@@ -32,7 +34,8 @@ export function CheckboxRow({
   trailing,
   children,
 }: CheckboxRowProps): ReactElement {
-  const isNarrow = useIsNarrowLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MINIMUM_INLINE_WIDTH;
   const { triggerHaptic } = useServices();
 
   function toggleRow(): void {

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import BottomSheet from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -32,21 +32,23 @@ export function SelectionSheet({
   const { formatCount } = useFormatter();
   const [barHeight, setBarHeight] = useState(INITIAL_BAR_HEIGHT);
   const [isExpanded, setIsExpanded] = useState(false);
+  const sheetRef = useRef<BottomSheet>(null);
   const itemCount = selection.entries.length;
 
-  function toggleSheet(): void {
+  function moveSheet(shouldExpand: boolean): void {
     Keyboard.dismiss();
-    setIsExpanded(!isExpanded);
+    setIsExpanded(shouldExpand);
+    sheetRef.current?.snapToIndex(shouldExpand ? 1 : 0);
   }
 
   function clearSelection(): void {
     selection.clearEntries();
-    setIsExpanded(false);
+    moveSheet(false);
   }
 
   function submitSelection(): void {
     // The expanded sheet would cover the message of a failed write.
-    setIsExpanded(false);
+    moveSheet(false);
     selection.submitEntries();
   }
 
@@ -58,20 +60,12 @@ export function SelectionSheet({
       >
         {children}
       </View>
-      {isExpanded && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={toggleSheet}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
-      )}
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        index={isExpanded ? 1 : 0}
-        snapPoints={[barHeight + bottomInset, '85%']}
+        snapPoints={[barHeight + bottomInset, '100%']}
         enableDynamicSizing={false}
         enableContentPanningGesture={isExpanded || itemCount > 0}
         animateOnMount={false}
@@ -95,7 +89,7 @@ export function SelectionSheet({
                     isExpanded ? 'Hide selection' : 'Review selection'
                   }
                   icon={isExpanded ? 'chevron-down' : 'chevron-up'}
-                  onPress={toggleSheet}
+                  onPress={() => moveSheet(!isExpanded)}
                   style={styles.toggle}
                 />
               )}
@@ -123,7 +117,6 @@ export function SelectionSheet({
 const styles = StyleSheet.create({
   root: { flex: 1 },
   screen: { flex: 1 },
-  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.45)' },
   column: {
     flex: 1,
     alignSelf: 'center',

@@ -2,10 +2,9 @@ import { useDeferredValue, useState } from 'react';
 
 import type { SelectionOption } from '@app/components/selection';
 import { useItemSearch } from '@app/features/inventory/hooks/useItemSearch';
+import { selectUsedCategories } from '@app/features/inventory/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 import type { Item } from '@data/schema';
-
-import { selectUsedCategories } from '../selectors';
 
 // A record id cannot contain a colon, so neither value collides with a category id.
 const ALL_VALUE = ':all';

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -6,6 +7,8 @@ import { CONDITION_STYLES } from '@app/components/conditionStyles';
 import { GroupedRow } from '@app/components/GroupedRow';
 import { IconTile } from '@app/components/IconTile';
 import { useFormatter } from '@app/hooks/useFormatter';
+import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
+import { SPACING } from '@app/theme/tokens';
 import { getPendingQty } from '@data/conditions/pending';
 import type { ConditionRecord } from '@data/schema';
 
@@ -23,6 +26,7 @@ export function PendingConditionRow({
 }): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowLayout();
   const { icon, tone } = CONDITION_STYLES[record.condition];
   const title = formatPendingQty(
     record.condition,
@@ -30,6 +34,18 @@ export function PendingConditionRow({
     formatter,
   );
   const label = `Mark ${RESOLUTION_VERBS[record.condition]}`;
+  const button = (
+    <Button
+      variant="text"
+      label={label}
+      accessibilityLabel={`${label}: ${title}`}
+      onPress={() =>
+        navigation.navigate('ConditionResolution', {
+          conditionRecordId: record.id,
+        })
+      }
+    />
+  );
 
   return (
     <GroupedRow
@@ -37,18 +53,17 @@ export function PendingConditionRow({
       title={title}
       subtitle={formatConditionSource(record, formatter)}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={
-        <Button
-          variant="text"
-          label={label}
-          accessibilityLabel={`${label}: ${title}`}
-          onPress={() =>
-            navigation.navigate('ConditionResolution', {
-              conditionRecordId: record.id,
-            })
-          }
-        />
-      }
-    />
+      trailing={!isNarrow && button}
+    >
+      {isNarrow && <View style={styles.stackedButton}>{button}</View>}
+    </GroupedRow>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedButton: {
+    alignItems: 'flex-start',
+    marginLeft: -SPACING.xs,
+    marginBottom: -SPACING.sm,
+  },
+});

@@ -68,14 +68,16 @@ export function ResolutionForm({
     >
       <GroupedSection>
         <ConditionRecordRow record={record} />
-        <QuantityRow
-          label="How many"
-          subtitle={`Up to ${formatNumber(pendingQty)}`}
-          value={qty}
-          max={pendingQty}
-          error={editor.getError('qty')}
-          onChange={newQty => editor.setValues({ qty: newQty })}
-        />
+        {pendingQty > 1 && (
+          <QuantityRow
+            label="How many"
+            subtitle={`Up to ${formatNumber(pendingQty)}`}
+            value={qty}
+            max={pendingQty}
+            error={editor.getError('qty')}
+            onChange={newQty => editor.setValues({ qty: newQty })}
+          />
+        )}
       </GroupedSection>
       <EvidenceSection record={record} />
       <GroupedSection

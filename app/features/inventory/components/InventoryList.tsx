@@ -1,17 +1,15 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
+import { FilterChips } from '@app/components/FilterChips';
 import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
 import { ScreenList } from '@app/components/ScreenList';
 import { SearchField } from '@app/components/SearchField';
-import { useAppSelector } from '@app/redux/hooks';
+import { useItemFilter } from '@app/features/picker/hooks/useItemFilter';
 import { SIZES, SPACING } from '@app/theme/tokens';
 import type { Item } from '@data/schema';
 
-import { useItemSearch } from '../hooks/useItemSearch';
-import { selectUsedCategories } from '../selectors';
-import { CategoryFilter } from './CategoryFilter';
 import { ArchivedItemsLink, NeedsAttentionLink } from './InventoryLinks';
 import { CARD_MARGIN, ItemCard } from './ItemCard';
 import { ItemRow } from './ItemRow';
@@ -33,13 +31,8 @@ function renderCard({ item }: { item: Item }): ReactElement {
 
 export function InventoryList({ isGrid }: { isGrid: boolean }): ReactElement {
   const gridColumnCount = useGridColumnCount();
-  const categories = useAppSelector(selectUsedCategories);
-  const [query, setQuery] = useState('');
-  const [selectedCategoryId, setSelectedCategoryId] = useState<string>();
-  // The selected category can be deleted or lose its last item.
-  const categoryId = categories.find(({ id }) => id === selectedCategoryId)?.id;
-  const deferredQuery = useDeferredValue(query);
-  const items = useItemSearch(deferredQuery, categoryId);
+  const filter = useItemFilter();
+  const { items, query } = filter;
 
   function renderRow({
     item,
@@ -57,11 +50,6 @@ export function InventoryList({ isGrid }: { isGrid: boolean }): ReactElement {
     );
   }
 
-  function clearFilters(): void {
-    setQuery('');
-    setSelectedCategoryId(undefined);
-  }
-
   return (
     <ScreenList
       // Row heights measured for one layout do not apply to the other.
@@ -77,13 +65,15 @@ export function InventoryList({ isGrid }: { isGrid: boolean }): ReactElement {
             label="Search inventory"
             placeholder="Name, category, tag or note"
             value={query}
-            onChangeText={setQuery}
+            onChangeText={filter.setQuery}
           />
-          <CategoryFilter
-            categoryId={categoryId}
-            onChange={setSelectedCategoryId}
+          <FilterChips
+            label="Category"
+            options={filter.options}
+            value={filter.selectedValue}
+            onChange={filter.selectValue}
           />
-          {deferredQuery === '' && <NeedsAttentionLink />}
+          {query === '' && <NeedsAttentionLink />}
         </View>
       }
       ListEmptyComponent={
@@ -91,7 +81,10 @@ export function InventoryList({ isGrid }: { isGrid: boolean }): ReactElement {
           icon="magnify"
           title="No matching items"
           message="Try another name, category, tag, location or note."
-          secondaryAction={{ label: 'Show all items', onPress: clearFilters }}
+          secondaryAction={{
+            label: 'Show all items',
+            onPress: filter.clearFilter,
+          }}
         />
       }
       ListFooterComponent={

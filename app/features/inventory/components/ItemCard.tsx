@@ -7,6 +7,7 @@ import { PhotoImage } from '@app/components/PhotoImage';
 import { Touchable } from '@app/components/Touchable';
 import { ConditionFlags } from '@app/features/conditions/components/ConditionFlags';
 import { useFormatter } from '@app/hooks/useFormatter';
+import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import { getPhotoPath } from '@app/services/paths';
 import { useServices } from '@app/services/ServicesContext';
 import { RADII, SPACING } from '@app/theme/tokens';
@@ -24,6 +25,7 @@ export function ItemCard({ item }: { item: Item }): ReactElement {
   const { files } = useServices();
   const { formatNumber } = useFormatter();
   const { categoryName, pending } = useItemSummary(item);
+  const isNarrow = useIsNarrowLayout();
   const [cover] = item.photos;
 
   return (
@@ -49,12 +51,21 @@ export function ItemCard({ item }: { item: Item }): ReactElement {
           >
             {categoryName}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            style={styles.quantity}
+          >
             {`· ${formatNumber(item.totalQty)}`}
           </AppText>
         </View>
       </View>
-      {pending && <ConditionFlags pending={pending} style={styles.flags} />}
+      {pending && (
+        <ConditionFlags
+          pending={pending}
+          style={isNarrow ? styles.flagsBelow : styles.flagsOverPhoto}
+        />
+      )}
     </Touchable>
   );
 }
@@ -64,6 +75,12 @@ const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 1.25 },
   text: { gap: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   details: { flexDirection: 'row', gap: SPACING.xs },
+  quantity: { flexShrink: 0 },
   category: { flexShrink: 1 },
-  flags: { position: 'absolute', top: SPACING.sm, left: 6, right: 6 },
+  flagsBelow: {
+    marginTop: -SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: 10,
+  },
+  flagsOverPhoto: { position: 'absolute', top: SPACING.sm, left: 6, right: 6 },
 });

@@ -86,8 +86,8 @@ export function ItemDetailsSection({
         onChange={totalQty => setValues({ totalQty })}
       />
       <TextField
-        label="Replacement value, each"
-        placeholder={`Optional, in ${currencyCode}`}
+        label={`Replacement value, each (${currencyCode})`}
+        placeholder="Optional"
         inputMode="decimal"
         value={values.replacementValue}
         error={getError('replacementValue')}

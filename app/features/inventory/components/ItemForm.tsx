@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
 import { EditorScreen } from '@app/components/EditorScreen';
+import { Notice } from '@app/components/Notice';
 import { useToast } from '@app/components/ToastProvider';
 import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';
 import { usePhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
@@ -94,6 +95,13 @@ export function ItemForm({
       <ItemDetailsSection itemId={itemId} editor={editor} autoFocus={isNew} />
       <PendingConditionsSection itemId={itemId} />
       <ItemSearchFieldsSection editor={editor} />
+      {editor.issues.length > 0 && (
+        <Notice
+          icon="alert-circle"
+          tone="danger"
+          message="Not saved. Check the messages above."
+        />
+      )}
       {isNew ? (
         <Button
           variant="tinted"

@@ -17,6 +17,7 @@ import { usePalette } from '@app/theme/usePalette';
 import type { Item } from '@data/schema';
 
 import { useItemSummary } from '../hooks/useItemSummary';
+import { CollapsibleNote } from './CollapsibleNote';
 
 /** An item's photos and fields, at the top of its detail screen. */
 export function ItemOverview({ item }: { item: Item }): ReactElement {
@@ -83,11 +84,7 @@ export function ItemOverview({ item }: { item: Item }): ReactElement {
               ))}
             </View>
           )}
-          {item.notes !== '' && (
-            <AppText selectable variant="callout">
-              {item.notes}
-            </AppText>
-          )}
+          {item.notes !== '' && <CollapsibleNote text={item.notes} />}
         </View>
       </View>
       {overlay}

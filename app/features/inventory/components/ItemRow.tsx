@@ -2,10 +2,12 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { AppText } from '@app/components/AppText';
 import { GroupedRow } from '@app/components/GroupedRow';
 import { Thumbnail } from '@app/components/Thumbnail';
 import { ConditionFlags } from '@app/features/conditions/components/ConditionFlags';
 import { useFormatter } from '@app/hooks/useFormatter';
+import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import { SPACING } from '@app/theme/tokens';
 import type { Item } from '@data/schema';
 
@@ -13,7 +15,6 @@ import { useItemSummary } from '../hooks/useItemSummary';
 
 interface ItemRowProps {
   item: Item;
-  /** Takes the place of the total quantity. */
   trailing?: ReactNode;
 }
 
@@ -21,19 +22,27 @@ export function ItemRow({ item, trailing }: ItemRowProps): ReactElement {
   const navigation = useNavigation();
   const { formatNumber } = useFormatter();
   const { categoryName, pending } = useItemSummary(item);
+  const isNarrow = useIsNarrowLayout();
+  const qtyText = formatNumber(item.totalQty);
+  const isQtyInline = isNarrow || trailing !== undefined;
+  const details = [
+    isQtyInline && `${qtyText} owned`,
+    categoryName,
+    item.storageLocation,
+  ];
 
   return (
     <GroupedRow
       isProminent
       title={item.name}
-      subtitle={[categoryName, item.storageLocation]
-        .filter(Boolean)
-        .join(' · ')}
       leading={<Thumbnail fileUri={item.photos[0]?.fileUri} />}
-      value={trailing ? undefined : formatNumber(item.totalQty)}
+      value={isQtyInline ? undefined : qtyText}
       trailing={trailing}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
     >
+      <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
       {pending && <ConditionFlags pending={pending} style={styles.flags} />}
     </GroupedRow>
   );

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { HeaderButton } from '@app/components/HeaderButton';
 import { IconButton } from '@app/components/IconButton';

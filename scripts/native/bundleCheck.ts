@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import {
@@ -35,12 +34,12 @@ async function compileBytecode(bundlePath: string): Promise<string> {
     return `bytecode NOT compiled: hermes-compiler has no binary for ${host}`;
   }
   const bytecodePath = `${bundlePath}.hbc`;
+  // -O0 reports the same syntax errors as a release's -O, several times faster.
   await runProgram(
     resolvePath('node_modules/hermes-compiler/hermesc', compilerPath),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    ['-O0', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
   );
-  const megabytes = statSync(bytecodePath).size / 1_000_000;
-  return `${megabytes.toFixed(1)} MB of Hermes bytecode`;
+  return 'compiled to Hermes bytecode';
 }
 
 async function checkBundle(platform: Platform): Promise<string> {

@@ -15,10 +15,22 @@ export function createRecordDatabase(
       return rowKeys.map(([, key]) => key);
     },
     async getMany(keys) {
+      // One range request avoids the overhead of a request for each key.
+      const sortedKeys = keys.toSorted();
+      const batchRange = IDBKeyRange.bound(
+        [name, sortedKeys[0] ?? ''],
+        [name, sortedKeys.at(-1) ?? ''],
+      );
       const { store } = storage.transaction('rows');
-      const values = await Promise.all(keys.map(key => store.get([name, key])));
+      const [rowKeys, values] = await Promise.all([
+        store.getAllKeys(batchRange),
+        store.getAll(batchRange),
+      ]);
+      const valuesByKey = new Map(
+        rowKeys.map(([, key], index) => [key, values[index]]),
+      );
       return Object.fromEntries(
-        keys.map((key, index) => [key, values[index] ?? null]),
+        keys.map(key => [key, valuesByKey.get(key) ?? null]),
       );
     },
     async setMany(entries) {

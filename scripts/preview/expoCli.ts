@@ -4,10 +4,12 @@ import path from 'node:path';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 
-const OFFLINE_ENVIRONMENT = {
+const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
+  // Metro cannot serve a lazy bundle whose entry is outside `dev/`.
+  EXPO_NO_METRO_LAZY: '1',
   // Without this, the CLI downloads its developer tools.
   EXPO_UNSTABLE_HEADLESS: '1',
 };
@@ -19,7 +21,7 @@ export async function runExpoCli(commandArguments: string[]): Promise<void> {
     [require.resolve('expo/bin/cli'), ...commandArguments],
     {
       cwd: path.join(REPOSITORY_DIRECTORY, 'dev'),
-      env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
       stdio: ['inherit', process.stderr, 'inherit'],
     },
   );

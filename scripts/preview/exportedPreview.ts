@@ -26,7 +26,7 @@ export async function exportPreview(
     'export',
     '--platform=web',
     `--output-dir=${outputDirectory}`,
-    ...(mode === 'development' ? ['--dev'] : []),
+    ...(mode === 'development' ? ['--dev', '--no-minify'] : []),
   ]);
   return outputDirectory;
 }

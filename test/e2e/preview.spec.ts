@@ -72,13 +72,12 @@ test.describe('the PDF endpoint', () => {
 
   test('prints text and images without running scripts', async ({
     request,
-    baseURL = '',
   }, testInfo) => {
     const pixelUri =
       'data:image/gif;base64,R0lGODlhAQABAIAAAAAAAP///ywAAAAAAQABAAACAUwAOw==';
     const html = `Packing list<img src="${pixelUri}" width="50"><script>document.write('script')</script>`;
     const response = await request.post(PDF_ENDPOINT, {
-      headers: { origin: new URL(baseURL).origin },
+      headers: { origin: 'http://localhost' },
       data: { ...pageFormat, html },
     });
     const pdfPath = testInfo.outputPath('printed.pdf');

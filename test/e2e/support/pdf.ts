@@ -1,3 +1,6 @@
+// PDF.js uses standard APIs that Node 20 lacks, such as `Iterator`.
+import 'core-js/stable';
+
 import { readFile } from 'node:fs/promises';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 

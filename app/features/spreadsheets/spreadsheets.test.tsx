@@ -36,12 +36,12 @@ async function openPreview(content: string | Uint8Array, lists?: RecordLists) {
 }
 
 /** iOS shows the picker only after a tap on its row. */
-async function selectColumn(label: string, columnIndex: number) {
+async function selectOption(label: string, value: string) {
   if (!screen.queryByLabelText(label, { exact: true })) {
     await press(new RegExp(`^${label}`));
   }
   await performAction(() =>
-    fireEvent(screen.getByLabelText(label), 'valueChange', String(columnIndex)),
+    fireEvent(screen.getByLabelText(label), 'valueChange', value),
   );
 }
 
@@ -92,15 +92,9 @@ describe('import', () => {
       screen.getByRole('button', { name: 'Preview import' }),
     ).toBeDisabled();
 
-    await performAction(() =>
-      fireEvent(
-        screen.getByLabelText('Row 1 is a header'),
-        'valueChange',
-        false,
-      ),
-    );
-    await selectColumn('Name', 1);
-    await selectColumn('Quantity', 0);
+    await selectOption('Row 1 holds', 'item');
+    await selectOption('Name', '1');
+    await selectOption('Quantity', '0');
     await press('Preview import');
     await press('Import 2 items');
 
@@ -132,7 +126,7 @@ describe('import', () => {
 
     await press('Import 5,000 items');
     expect(
-      screen.getByRole('progressbar', { name: 'Import progress' }),
+      screen.getByRole('progressbar', { name: 'Importing items' }),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
     await performAction(resumeWrites);

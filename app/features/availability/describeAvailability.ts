@@ -39,8 +39,11 @@ export function getStockStatus(
   if (availability.conflictingEventIds.length > 0) {
     return { text: 'Fully booked', isProblem: false };
   }
-  const isOwned = getOutOfServiceQty(pending) > 0;
-  return { text: isOwned ? 'Out of service' : 'None left', isProblem: false };
+  const hasOutOfServiceUnits = getOutOfServiceQty(pending) > 0;
+  return {
+    text: hasOutOfServiceUnits ? 'Out of service' : 'None left',
+    isProblem: false,
+  };
 }
 
 /** `2 damaged, 1 missing`; empty when every unit is in service. */

@@ -9,7 +9,7 @@ export function EmptyInventoryState(): ReactElement {
   return (
     <EmptyState
       title="Your inventory is empty"
-      message="Add a piece that you rent out, and it appears here."
+      message="The pieces that you rent out appear here once you add them."
       action={{
         label: 'Add your first piece',
         onPress: () => navigation.navigate('ItemEditor', {}),

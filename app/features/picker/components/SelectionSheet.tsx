@@ -19,8 +19,8 @@ interface SelectionSheetProps {
   children: ReactNode;
 }
 
-/** The handle and one line of buttons; larger text is measured. */
-const INITIAL_BAR_HEIGHT = 83;
+/** The handle and one line of buttons. A covered screen measures 0, which is not a valid snap point. */
+const MINIMUM_BAR_HEIGHT = 83;
 
 /** A bar with the Add button, which expands to the selected items. */
 export function SelectionSheet({
@@ -30,7 +30,7 @@ export function SelectionSheet({
   const palette = usePalette();
   const bottomInset = useBottomInset();
   const { formatCount } = useFormatter();
-  const [barHeight, setBarHeight] = useState(INITIAL_BAR_HEIGHT);
+  const [barHeight, setBarHeight] = useState(MINIMUM_BAR_HEIGHT);
   const [isExpanded, setIsExpanded] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
   const itemCount = selection.entries.length;
@@ -77,7 +77,11 @@ export function SelectionSheet({
       >
         <View style={styles.column}>
           <View
-            onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
+            onLayout={event =>
+              setBarHeight(
+                Math.max(MINIMUM_BAR_HEIGHT, event.nativeEvent.layout.height),
+              )
+            }
           >
             <SheetHandle />
             <View style={styles.actions}>

@@ -27,10 +27,11 @@ const noteSchema = z
   .trim()
   .max(LIMITS.noteLength, 'Use 2,000 characters or fewer.');
 
-export const quantitySchema = z
+export const boundedIntegerSchema = z
   .int('Enter a whole number.')
-  .min(0, 'Enter 0 or more.')
   .max(LIMITS.quantity, 'The highest quantity is 99,999.');
+
+export const quantitySchema = boundedIntegerSchema.min(0, 'Enter 0 or more.');
 
 const amountSchema = z
   .number('Enter an amount, such as 45 or 12.50.')

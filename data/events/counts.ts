@@ -53,3 +53,7 @@ export function getEventTotals(event: RentalEvent): EventTotals {
   }
   return totals;
 }
+
+export function hasReturnCounts(event: RentalEvent): boolean {
+  return event.lines.some(line => getCountedQty(line) > 0);
+}

@@ -1,12 +1,12 @@
 import type { RentalEvent } from '../schema';
 
 /** Draft or Loading: the units are in storage and lines can change. */
-export function isUpcoming(event: RentalEvent): boolean {
+export function isUpcoming(event: Pick<RentalEvent, 'status'>): boolean {
   return event.status === 'draft' || event.status === 'loading';
 }
 
 /** Out or Returning: the units have left storage. */
-export function isOut(event: RentalEvent): boolean {
+export function isOut(event: Pick<RentalEvent, 'status'>): boolean {
   return event.status === 'out' || event.status === 'returning';
 }
 

@@ -1,0 +1,65 @@
+import {
+  type Availability,
+  type AvailabilityLookup,
+  createAvailabilityLookup,
+  type StockIndex,
+} from '../availability';
+import type { RecordMap } from '../records';
+import type { Item, RentalEvent } from '../schema';
+import { isUpcoming } from './status';
+
+export interface Shortage {
+  itemName: string;
+  qty: number;
+}
+
+/** Looks up what is free on the event's dates, ignoring its own lines. */
+export function createEventAvailabilityLookup(
+  stock: StockIndex,
+  { id, startDate, endDate }: RentalEvent,
+): AvailabilityLookup {
+  return createAvailabilityLookup(stock, {
+    startDate,
+    endDate,
+    excludedEventId: id,
+  });
+}
+
+/** `availability` must exclude the line's own event. */
+export function getLineShortageQty(
+  qty: number,
+  availability: Availability,
+): number {
+  return Math.max(0, qty - availability.freeQty);
+}
+
+/** A delivered event holds its units, so only an upcoming one can be short. */
+export function listShortages(
+  event: RentalEvent,
+  stock: StockIndex,
+  itemsById: RecordMap<Item>,
+): Shortage[] {
+  if (!isUpcoming(event)) {
+    return [];
+  }
+  const lookUpAvailability = createEventAvailabilityLookup(stock, event);
+  return event.lines.flatMap(line => {
+    const item = itemsById[line.itemId];
+    const qty = item
+      ? getLineShortageQty(line.qty, lookUpAvailability(item))
+      : 0;
+    return item && qty > 0 ? [{ itemName: item.name, qty }] : [];
+  });
+}
+
+/** Only the raise that starts a shortage needs confirmation. */
+export function isEnteringShortage(
+  currentQty: number,
+  newQty: number,
+  availability: Availability,
+): boolean {
+  return (
+    getLineShortageQty(currentQty, availability) === 0 &&
+    getLineShortageQty(newQty, availability) > 0
+  );
+}

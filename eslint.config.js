@@ -12,7 +12,7 @@ const DEVICE_LIBRARIES = {
     '@react-native-async-storage/*',
     '@react-native-community/datetimepicker',
     '@react-native-documents/*',
-    'expo-constants',
+    'expo-application',
     'expo-localization',
     'expo-splash-screen',
     'react-native-haptic-feedback',

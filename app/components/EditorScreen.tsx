@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { HeaderButton } from './HeaderButton';
 import { Screen } from './Screen';

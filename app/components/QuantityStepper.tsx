@@ -92,6 +92,13 @@ export function QuantityStepper({
           </AppText>
         </Touchable>
       )}
+      <IconButton
+        icon="plus"
+        size={20}
+        label={`Increase ${label}`}
+        isDisabled={value >= max}
+        onPress={() => stepValue(1)}
+      />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import type { ReactElement } from 'react';
 import {
   Platform,
   Pressable,
@@ -7,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import type { ReactElement } from 'react';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

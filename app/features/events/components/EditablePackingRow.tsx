@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { QuantityStepper } from '@app/components/QuantityStepper';
+import { useToast } from '@app/components/ToastProvider';
+import { AvailabilityCaption } from '@app/features/availability/components/AvailabilityCaption';
+import { useActionMenu } from '@app/hooks/useActionMenu';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { useRuleAction } from '@app/hooks/useRuleAction';
+import { useScreenSelector } from '@app/hooks/useScreenSelector';
+import { useServices } from '@app/services/ServicesContext';
+import { addLines, removeLine, setLineQty } from '@data/events/packing';
+import { isEnteringShortage } from '@data/events/shortages';
+import { LIMITS } from '@data/limits';
+import type { Item } from '@data/schema';
+
+import {
+  createLoadedRemovalConfirmation,
+  createOverbookingConfirmation,
+} from '../confirmations';
+import type { LineDetails } from '../hooks/useLine';
+import { selectLineAvailability } from '../selectors';
+import { LineLayout } from './LineLayout';
+import { SwipeToRemove } from './SwipeToRemove';
+
+export function EditablePackingRow({
+  eventId,
+  lineId,
+  line,
+  name,
+  item,
+  status,
+}: LineDetails & { item: Item }): ReactElement {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const applyRuleAction = useRuleAction();
+  const showMenu = useActionMenu();
+  const showToast = useToast();
+  const { dialogs } = useServices();
+  const availability = useScreenSelector(state =>
+    selectLineAvailability(state, eventId, item),
+  );
+
+  async function changeQty(qty: number): Promise<void> {
+    const needsConfirmation =
+      availability &&
+      qty <= LIMITS.quantity &&
+      isEnteringShortage(line.qty, qty, availability);
+    if (
+      !needsConfirmation ||
+      (await dialogs.requestConfirmation(
+        createOverbookingConfirmation(name, qty, availability, formatter),
+      ))
+    ) {
+      await applyRuleAction(
+        setLineQty,
+        { eventId, lineId, qty },
+        'Quantity not changed',
+      );
+    }
+  }
+
+  async function removeFromEvent(): Promise<void> {
+    const isLoaded = line.loadedQty > 0;
+    if (
+      isLoaded &&
+      !(await dialogs.requestConfirmation(
+        createLoadedRemovalConfirmation(name, line, formatter),
+      ))
+    ) {
+      return;
+    }
+    if (
+      (await applyRuleAction(removeLine, { eventId, lineId }, 'Not removed')) &&
+      !isLoaded
+    ) {
+      const entries = [{ itemId: item.id, qty: line.qty }];
+      showToast({
+        message: `Removed “${name}”`,
+        action: {
+          label: 'Undo',
+          onPress: () =>
+            applyRuleAction(addLines, { eventId, entries }, 'Can’t undo'),
+        },
+      });
+    }
+  }
+
+  function openMenu(): void {
+    showMenu({
+      title: name,
+      actions: [
+        {
+          label: 'View item',
+          onSelect: () =>
+            navigation.navigate('ItemDetail', { itemId: item.id }),
+        },
+        {
+          label: 'Remove from event',
+          isDestructive: true,
+          onSelect: removeFromEvent,
+        },
+      ],
+    });
+  }
+
+  const row = (
+    <LineLayout
+      name={name}
+      item={item}
+      touchableProps={{
+        accessibilityHint: 'Opens a menu to view or remove the item',
+        onPress: openMenu,
+      }}
+      stepper={
+        <QuantityStepper
+          key={lineId}
+          commitsOnBlur
+          label={`${name} quantity`}
+          value={line.qty}
+          min={1}
+          onChange={changeQty}
+        />
+      }
+    >
+      {availability && (
+        <AvailabilityCaption
+          item={item}
+          availability={availability}
+          requiredQty={line.qty}
+        />
+      )}
+    </LineLayout>
+  );
+
+  return status === 'draft' ? (
+    <SwipeToRemove key={lineId} onRemove={removeFromEvent}>
+      {row}
+    </SwipeToRemove>
+  ) : (
+    row
+  );
+}

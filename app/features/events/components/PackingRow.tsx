@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@app/components/AppText';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { isUpcoming } from '@data/events/status';
+
+import type { LineDetails } from '../hooks/useLine';
+import { EditablePackingRow } from './EditablePackingRow';
+import { LineLayout } from './LineLayout';
+
+export function PackingRow(details: LineDetails): ReactElement {
+  const { formatNumber } = useFormatter();
+  const { line, name, item } = details;
+  if (item && isUpcoming(details)) {
+    return <EditablePackingRow {...details} item={item} />;
+  }
+
+  return (
+    <LineLayout
+      name={name}
+      item={item}
+      accessory={
+        <AppText
+          variant={line.qty > 0 ? 'headline' : 'callout'}
+          color={line.qty > 0 ? 'textPrimary' : 'textSecondary'}
+        >
+          {line.qty > 0 ? `× ${formatNumber(line.qty)}` : 'Not sent'}
+        </AppText>
+      }
+    >
+      {line.plannedQty !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {`${formatNumber(line.plannedQty)} planned`}
+        </AppText>
+      )}
+    </LineLayout>
+  );
+}

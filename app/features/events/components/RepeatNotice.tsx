@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@app/components/Notice';
+import { useFormatter } from '@app/hooks/useFormatter';
+import type { PlannedEntries } from '@data/events/packing';
+
+/** Says what a repeated event takes from its source. */
+export function RepeatNotice({ plan }: { plan: PlannedEntries }): ReactElement {
+  const { formatCount } = useFormatter();
+  return (
+    <>
+      <Notice
+        tone="accent"
+        icon="content-copy"
+        message={`Choose the new dates. The packing list of ${formatCount(plan.entries.length, 'item')} is copied.`}
+      />
+      {plan.skippedNames.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="alert"
+          message={`Skipped because archived or deleted: ${plan.skippedNames.join(', ')}.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@app/components/AppText';
+import { Chip } from '@app/components/Chip';
+import { CONDITION_STYLES } from '@app/components/conditionStyles';
+import { Icon } from '@app/components/Icon';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { useRuleAction } from '@app/hooks/useRuleAction';
+import { useServices } from '@app/services/ServicesContext';
+import { SPACING } from '@app/theme/tokens';
+import {
+  getConditionQty,
+  getCountedQty,
+  getUncountedQty,
+  RETURN_CONDITIONS,
+} from '@data/events/counts';
+import { countCondition } from '@data/events/returns';
+import type { ReturnCondition } from '@data/schema';
+
+import type { LineDetails } from '../hooks/useLine';
+import { ConditionButton } from './ConditionButton';
+import { LineLayout } from './LineLayout';
+
+export function ReturnRow({
+  eventId,
+  lineId,
+  line,
+  name,
+  item,
+  status,
+}: LineDetails): ReactElement {
+  const navigation = useNavigation();
+  const applyRuleAction = useRuleAction();
+  const { triggerHaptic } = useServices();
+  const { formatCount, formatNumber } = useFormatter();
+
+  if (line.qty === 0) {
+    return (
+      <LineLayout name={name} item={item}>
+        <AppText variant="caption" color="textSecondary">
+          Not sent
+        </AppText>
+      </LineLayout>
+    );
+  }
+
+  function countUnits(condition: ReturnCondition): void {
+    triggerHaptic('selection');
+    applyRuleAction(
+      countCondition,
+      { eventId, lineId, condition },
+      'Not counted',
+    );
+  }
+
+  const isClosed = status === 'closed';
+  const caption = [
+    !isClosed &&
+      `${formatNumber(getCountedQty(line))} of ${formatNumber(line.qty)}`,
+    line.photos.length > 0 && formatCount(line.photos.length, 'photo'),
+    line.returnNote,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <>
+      <LineLayout
+        name={name}
+        item={item}
+        touchableProps={{
+          accessibilityHint: 'Opens counts, note and photos',
+          onPress: () =>
+            navigation.navigate('ReturnEntry', { eventId, lineId }),
+        }}
+        accessory={
+          <>
+            {!isClosed && getUncountedQty(line) === 0 && (
+              <View role="img" aria-label="Complete">
+                <Icon name="check-circle" size={22} color="success" />
+              </View>
+            )}
+            <Icon name="chevron-right" size={20} />
+          </>
+        }
+      >
+        {isClosed && (
+          <View style={styles.chips}>
+            {RETURN_CONDITIONS.filter(
+              condition => getConditionQty(line, condition) > 0,
+            ).map(condition => (
+              <Chip
+                key={condition}
+                tone={CONDITION_STYLES[condition].tone}
+                label={`${formatNumber(getConditionQty(line, condition))} ${condition}`}
+              />
+            ))}
+          </View>
+        )}
+        {caption !== '' && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {caption}
+          </AppText>
+        )}
+      </LineLayout>
+      {!isClosed && (
+        <View style={styles.buttons}>
+          {RETURN_CONDITIONS.map(condition => (
+            <ConditionButton
+              key={condition}
+              condition={condition}
+              itemName={name}
+              qty={getConditionQty(line, condition)}
+              onPress={() => countUnits(condition)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    marginVertical: 2,
+  },
+});

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@app/components/Notice';
+import { SectionHeader } from '@app/components/SectionHeader';
+import { useFormatter } from '@app/hooks/useFormatter';
+import { convertInstantToDate } from '@data/dates';
+import {
+  getCountedQty,
+  getEventTotals,
+  hasReturnCounts,
+} from '@data/events/counts';
+import { isOut, isUpcoming } from '@data/events/status';
+import type { RentalEvent } from '@data/schema';
+
+import { useEventActions } from '../hooks/useEventActions';
+
+// Each header has the segment's title and bulk action, or the reason it is locked.
+
+export function PackingHeader({ event }: { event: RentalEvent }): ReactElement {
+  const navigation = useNavigation();
+  const { formatCount } = useFormatter();
+  const title = formatCount(event.lines.length, 'item');
+
+  return isUpcoming(event) ? (
+    <SectionHeader
+      title={title}
+      action={{
+        label: 'Add items',
+        icon: 'plus',
+        onPress: () => navigation.navigate('ItemPicker', { eventId: event.id }),
+      }}
+    />
+  ) : (
+    <>
+      <Notice
+        icon="lock-outline"
+        message="The packing list is locked after delivery."
+      />
+      <SectionHeader title={title} />
+    </>
+  );
+}
+
+export function LoadingHeader({ event }: { event: RentalEvent }): ReactElement {
+  const actions = useEventActions(event);
+  const { formatNumber } = useFormatter();
+  const { qty, loadedQty } = getEventTotals(event);
+  const remainingTitle = `${formatNumber(qty - loadedQty)} to load`;
+
+  if (event.status === 'loading') {
+    return loadedQty < qty ? (
+      <SectionHeader
+        title={remainingTitle}
+        action={{ label: 'Load all', onPress: actions.loadAll }}
+      />
+    ) : (
+      <SectionHeader title="All loaded" />
+    );
+  }
+  if (event.status === 'draft') {
+    return (
+      <>
+        <Notice
+          icon="lock-outline"
+          message="Tap Start loading to tick items onto the van."
+        />
+        <SectionHeader title={remainingTitle} />
+      </>
+    );
+  }
+  const canReturnToLoading = isOut(event) && !hasReturnCounts(event);
+  return (
+    <>
+      <Notice
+        icon="lock-outline"
+        message="Ticks are locked after delivery."
+        action={
+          canReturnToLoading
+            ? { label: 'Back to loading', onPress: actions.returnToLoading }
+            : undefined
+        }
+      />
+      <SectionHeader title={`${formatNumber(loadedQty)} delivered`} />
+    </>
+  );
+}
+
+export function ReturnHeader({ event }: { event: RentalEvent }): ReactElement {
+  const actions = useEventActions(event);
+  const { formatDate, formatNumber } = useFormatter();
+  const totals = getEventTotals(event);
+  const uncountedQty = totals.qty - getCountedQty(totals);
+
+  if (event.status === 'closed') {
+    const closedDate = event.closedAt
+      ? convertInstantToDate(new Date(event.closedAt))
+      : event.endDate;
+    return (
+      <>
+        <Notice
+          icon="lock-outline"
+          message={`Closed on ${formatDate(closedDate)}. Counts are locked.`}
+          action={{ label: 'Reopen', onPress: actions.reopenEvent }}
+        />
+        <SectionHeader title="All counted" />
+      </>
+    );
+  }
+  return uncountedQty > 0 ? (
+    <SectionHeader
+      title={`${formatNumber(uncountedQty)} to count`}
+      action={{ label: 'Rest are good', onPress: actions.countRestAsGood }}
+    />
+  ) : (
+    <SectionHeader title="All counted" />
+  );
+}

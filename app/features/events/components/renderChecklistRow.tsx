@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@app/components/AppText';
+import { GroupedCell } from '@app/components/GroupedCell';
+import { SPACING } from '@app/theme/tokens';
+
+import type { ChecklistRow } from '../checklistRows';
+import { useLine } from '../hooks/useLine';
+import { LoadingRow } from './LoadingRow';
+import { PackingRow } from './PackingRow';
+import { ReturnRow } from './ReturnRow';
+
+const SEGMENT_ROWS = {
+  packing: PackingRow,
+  loading: LoadingRow,
+  return: ReturnRow,
+};
+
+function LineCell({
+  row,
+}: {
+  row: Exclude<ChecklistRow, { type: 'location' }>;
+}): ReactElement | null {
+  const details = useLine(row);
+  const SegmentRow = SEGMENT_ROWS[row.type];
+  return details ? (
+    <GroupedCell isFirst={row.isFirst} isLast={row.isLast}>
+      <SegmentRow {...details} />
+    </GroupedCell>
+  ) : null;
+}
+
+export function renderChecklistRow({
+  item: row,
+  index,
+}: {
+  item: ChecklistRow;
+  index: number;
+}): ReactElement {
+  return row.type === 'location' ? (
+    <AppText
+      role="heading"
+      variant="label"
+      color="textSecondary"
+      style={[styles.location, index > 0 && styles.laterLocation]}
+    >
+      {row.title}
+    </AppText>
+  ) : (
+    <LineCell row={row} />
+  );
+}
+
+const styles = StyleSheet.create({
+  location: { paddingBottom: 6, paddingHorizontal: SPACING.xs },
+  laterLocation: { paddingTop: SPACING.lg },
+});

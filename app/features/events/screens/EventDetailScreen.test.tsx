@@ -1,0 +1,266 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildConditionRecord,
+  buildDeliveredLine,
+  buildEvent,
+  buildItem,
+  buildLine,
+} from '@test/builders';
+import { readStoredEvents, renderEventDetail } from '@test/eventScreens';
+import {
+  advanceTime,
+  chooseMenuAction,
+  getOpenDialog,
+  performAction,
+  press,
+  pressDialogButton,
+  typeQuantity,
+  typeText,
+} from '@test/renderApp';
+
+const chair = buildItem({
+  name: 'Gold chair',
+  totalQty: 120,
+  storageLocation: 'Garage',
+});
+const napkin = buildItem({
+  name: 'Sage napkin',
+  totalQty: 200,
+  storageLocation: 'Closet',
+});
+
+function renderEvent(status, lines, otherLists = {}) {
+  return renderEventDetail({
+    items: [chair, napkin],
+    events: [buildEvent({ status, lines })],
+    ...otherLists,
+  });
+}
+
+describe('Packing', () => {
+  test('a typed quantity is saved', async () => {
+    const services = await renderEvent('draft', [buildLine(chair)]);
+    await typeQuantity('Gold chair quantity', 80);
+
+    expect(await readStoredEvents(services)).toMatchObject([
+      { lines: [{ qty: 80 }] },
+    ]);
+  });
+
+  test('raising a line into a shortage asks once', async () => {
+    await renderEvent('draft', [buildLine(chair, { qty: 120 })]);
+    await press('Increase Gold chair quantity');
+    await pressDialogButton('Book anyway');
+    await press('Increase Gold chair quantity');
+
+    expect(screen.getByText('Short by 2')).toBeVisible();
+  });
+
+  test('lowering an overbooked line does not ask', async () => {
+    const services = await renderEvent('draft', [
+      buildLine(chair, { qty: 130 }),
+    ]);
+    await typeQuantity('Gold chair quantity', 125);
+
+    expect(await readStoredEvents(services)).toMatchObject([
+      { lines: [{ qty: 125 }] },
+    ]);
+  });
+
+  test('a swipe removes a line in Draft', async () => {
+    await renderEvent('draft', [buildLine(chair)]);
+    await performAction(() =>
+      fireEvent(screen.getByText('Gold chair'), 'swipeableOpen'),
+    );
+
+    expect(screen.getByText('Nothing packed yet')).toBeVisible();
+  });
+
+  test('a swipe does nothing in Loading', async () => {
+    await renderEvent('loading', [buildLine(chair)]);
+    await press('Packing', 'tab');
+    await performAction(() =>
+      fireEvent(screen.getByText('Gold chair'), 'swipeableOpen'),
+    );
+
+    expect(screen.getByText('Gold chair')).toBeVisible();
+  });
+
+  test('Undo restores a removed line', async () => {
+    const services = await renderEvent('draft', [buildLine(chair, { qty: 7 })]);
+    await press(/^Gold chair/);
+    await chooseMenuAction('Remove from event');
+    await press('Undo');
+
+    expect(await readStoredEvents(services)).toMatchObject([
+      { lines: [{ qty: 7 }] },
+    ]);
+  });
+
+  test('removing a line with loaded units asks first', async () => {
+    await renderEvent('loading', [buildLine(chair, { qty: 7, loadedQty: 3 })]);
+    await press('Packing', 'tab');
+    await press(/^Gold chair/);
+    await chooseMenuAction('Remove from event');
+
+    expect(getOpenDialog().message).toContain('3 are already loaded');
+  });
+
+  test('after delivery it says why it is locked', async () => {
+    await renderEvent('out', [buildDeliveredLine(chair)]);
+    await press('Packing', 'tab');
+
+    expect(screen.getByText(/locked after delivery/)).toBeVisible();
+  });
+});
+
+describe('Loading', () => {
+  const lines = [
+    buildLine(chair, { qty: 120 }),
+    buildLine(napkin, { qty: 200 }),
+  ];
+
+  test('Load all loads every line in one tap', async () => {
+    await renderEvent('loading', lines);
+    await press('Load all');
+
+    expect(screen.getByText('320/320')).toBeVisible();
+  });
+
+  test('Undo reverts Load all', async () => {
+    await renderEvent('loading', lines);
+    await typeQuantity('Gold chair loaded', 20);
+    await press('Load all');
+    await press('Undo');
+
+    expect(screen.getByText('20/320')).toBeVisible();
+  });
+
+  test('a second tick unloads the line', async () => {
+    await renderEvent('loading', lines);
+    await press(/Gold chair/, 'checkbox');
+    await press(/Gold chair/, 'checkbox');
+
+    expect(screen.getByText('0/320')).toBeVisible();
+  });
+
+  test('typing more than the line holds is explained', async () => {
+    await renderEvent('loading', lines);
+    await typeQuantity('Gold chair loaded', 121);
+
+    expect(getOpenDialog().message).toBe('Only 120 are on the packing list.');
+  });
+
+  test('lines are grouped by storage location', async () => {
+    await renderEvent('loading', lines);
+
+    const texts = screen.getAllByText(
+      /^(Closet|Garage|Gold chair|Sage napkin)$/,
+    );
+    expect(texts.map(text => text.props.children)).toEqual([
+      'Closet',
+      'Sage napkin',
+      'Garage',
+      'Gold chair',
+    ]);
+  });
+
+  test('a line shows the units that need washing', async () => {
+    await renderEvent('loading', lines, {
+      conditionRecords: [
+        buildConditionRecord(napkin, { condition: 'dirty', qty: 36 }),
+      ],
+    });
+
+    expect(screen.getByText('36 need washing')).toBeVisible();
+  });
+
+  test('a confirmed short delivery expects only the loaded units back', async () => {
+    await renderEvent('loading', lines);
+    await typeQuantity('Gold chair loaded', 90);
+    await press('Mark delivered');
+    await pressDialogButton('Deliver anyway');
+
+    expect(screen.getByText('0/90')).toBeVisible();
+  });
+
+  test('a double tap on Mark delivered does not start the return', async () => {
+    const services = await renderEvent('loading', [buildDeliveredLine(chair)]);
+    fireEvent.press(screen.getByText('Mark delivered'));
+    await advanceTime(150);
+    await performAction(() =>
+      fireEvent.press(screen.getByText('Start return')),
+    );
+
+    expect(await readStoredEvents(services)).toMatchObject([{ status: 'out' }]);
+  });
+
+  test('Back to loading restores the planned quantities', async () => {
+    await renderEvent('out', [
+      buildDeliveredLine(chair, { qty: 90, plannedQty: 100 }),
+    ]);
+    await press('More actions');
+    await chooseMenuAction('Back to loading');
+
+    expect(screen.getByText('90/100')).toBeVisible();
+  });
+});
+
+describe('the customer contact', () => {
+  const lists = {
+    events: [buildEvent({ customerContact: '555-0142, ana@example.com' })],
+  };
+
+  test.each([
+    ['Call 555-0142', 'tel:5550142'],
+    ['Email ana@example.com', 'mailto:ana@example.com'],
+  ])('"%s" opens %s', async (name, expectedUrl) => {
+    const services = await renderEventDetail(lists);
+    await press(name, 'link');
+
+    expect(services.urls.opened).toEqual([expectedUrl]);
+  });
+
+  test('explains when no app can open it', async () => {
+    const services = await renderEventDetail(lists);
+    services.urls.failNext('openUrl');
+    await press('Call 555-0142', 'link');
+
+    expect(getOpenDialog().title).toBe('This device can’t make calls');
+  });
+});
+
+describe('a long checklist', () => {
+  const items = Array.from({ length: 10 }, (_, index) =>
+    buildItem({ name: `Piece ${index}` }),
+  );
+  const listNames = () =>
+    screen.getAllByText(/^Piece \d$/).map(text => text.props.children);
+
+  beforeEach(async () => {
+    const lines = items.map((item, index) =>
+      buildLine(item, { loadedQty: index < 8 ? 1 : 0 }),
+    );
+    await renderEvent('loading', lines, { items });
+  });
+
+  test('can be searched', async () => {
+    await typeText('Search this list', 'ce 3');
+
+    expect(listNames()).toEqual(['Piece 3']);
+  });
+
+  test('can show only what is left to do', async () => {
+    await press('Left to do', 'checkbox');
+
+    expect(listNames()).toEqual(['Piece 8', 'Piece 9']);
+  });
+
+  test('keeps a ticked row in place while filtered', async () => {
+    await press('Left to do', 'checkbox');
+    await press(/Piece 8/, 'checkbox');
+
+    expect(listNames()).toEqual(['Piece 8', 'Piece 9']);
+  });
+});

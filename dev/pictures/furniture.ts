@@ -15,7 +15,7 @@ import {
 const { brass, cream, gold, rattan, timber } = COLORS;
 
 /** The origin is the middle of the chair's base. */
-export const GOLD_CHAIR =
+const GOLD_CHAIR =
   mirrorShape(strokePath('M34 -90L36 -12', brass, 6)) +
   strokePath('M-35 -44H35', brass, 4) +
   mirrorShape(

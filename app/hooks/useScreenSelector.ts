@@ -6,8 +6,10 @@ import { useAppStore } from '@app/redux/hooks';
 
 /**
  * Like `useAppSelector`, but ignores store updates while the screen is out of
- * focus. `freezeOnBlur` stops renders only, and spares the screen directly
- * below the focused one. `selector` must return a memoized value.
+ * focus. `selector` must return a memoized value.
+ *
+ * This replaces the navigators' `freezeOnBlur`, which keeps selectors running
+ * and can put React 19 in an endless render loop (react-freeze pull request 42).
  */
 export function useScreenSelector<T>(selector: (state: RootState) => T): T {
   const store = useAppStore();

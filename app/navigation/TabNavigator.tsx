@@ -41,7 +41,6 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         tabBarInactiveTintColor: palette.textSecondary,
         tabBarLabelStyle: {
           fontFamily: FONTS.medium,

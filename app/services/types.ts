@@ -33,7 +33,7 @@ export interface FileService {
   remove(path: string): Promise<void>;
   /** Rejects when `destinationPath` exists. */
   copy(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Rejects when `destinationPath` exists. */
+  /** Moves a file or a directory. Rejects when `destinationPath` exists. */
   move(sourcePath: string, destinationPath: string): Promise<void>;
   exists(path: string): Promise<boolean>;
   makeDirectory(path: string): Promise<void>;

@@ -1,4 +1,5 @@
 import { getDraftPhotoPath, getPhotoPath } from '@app/services/paths';
+import { createTaskQueue } from '@app/services/taskQueue';
 import type { FileService, ResizeOptions, Services } from '@app/services/types';
 import type { Photo } from '@data/schema';
 
@@ -41,12 +42,7 @@ export async function removeTemporaryFiles(
 export function createDraftFiles(services: Services): DraftFiles {
   const { files, imageResizer } = services;
   const draftPaths: string[] = [];
-  let queue = Promise.resolve();
-
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    queue = queue.then(task, task);
-    return queue;
-  }
+  const enqueueTask = createTaskQueue();
 
   function reserveDraft(format: ResizeOptions['format']): {
     id: string;

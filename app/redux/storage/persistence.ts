@@ -6,6 +6,7 @@ import {
   type Storage,
 } from 'redux-persist';
 
+import { createTaskQueue } from '@app/services/taskQueue';
 import type { Services } from '@app/services/types';
 import { FORMAT_VERSION } from '@data/migrations';
 import type { PhotoFileChanges } from '@data/photoReferences';
@@ -40,17 +41,11 @@ export function createPersistence(
   getStore: () => Store,
 ): Persistence {
   const recordStorage = createRecordStorage(services);
+  const enqueue = createTaskQueue();
   const droppedFileNames = new Set<string>();
   let persistor: Persistor | undefined;
   let stagedRecords: BusinessRecords | undefined;
-  let queueTail: Promise<unknown> = Promise.resolve();
   let queuedCommit: Promise<boolean> | undefined;
-
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
 
   async function writeStagedRecords(): Promise<boolean> {
     queuedCommit = undefined;

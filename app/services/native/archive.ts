@@ -6,9 +6,9 @@ import {
   zip,
 } from 'react-native-zip-archive';
 
+import { createTaskQueue } from '../taskQueue';
 import type { ArchiveService, ProgressListener } from '../types';
 import { files, prepareDestination } from './files';
-import { createTaskQueue } from './taskQueue';
 
 // The library's progress events and cancellation flag are global.
 const enqueueOperation = createTaskQueue();

@@ -1,8 +1,8 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 
+import { createTaskQueue } from '../taskQueue';
 import type { ImageResizerService } from '../types';
 import { convertPathToUri } from './filePaths';
-import { createTaskQueue } from './taskQueue';
 
 const FORMATS = { jpeg: 'JPEG', png: 'PNG' } as const;
 /** The library already applies the EXIF orientation to the pixels. */

@@ -2,9 +2,9 @@ import { Platform } from 'react-native';
 import { generatePDF, type PDFOptions } from 'react-native-html-to-pdf';
 import uuid from 'react-native-uuid';
 
+import { createTaskQueue } from '../taskQueue';
 import type { PdfRequest, PdfService } from '../types';
 import { files } from './files';
-import { createTaskQueue } from './taskQueue';
 
 /** iOS has no timeout of its own and never reports a failed page load. */
 const TIMEOUT_MS = 45_000;

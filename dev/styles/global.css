@@ -66,3 +66,13 @@ option {
   padding-top: 48px !important;
   padding-bottom: 24px !important;
 }
+
+/*
+ * The stack navigator hides a covered screen with `display: none`. FlashList
+ * then measures a height of zero and renders every row. On a phone a covered
+ * screen keeps its layout, as an unfocused tab already does here.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

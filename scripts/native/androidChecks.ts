@@ -188,4 +188,12 @@ export const ANDROID_CHECKS: Check[] = [
         '-dontwarn com.gemalto.jp2.**',
       ),
   },
+  {
+    description: 'android: selective unzip looks entries up in a set',
+    run: () =>
+      assertFileContains(
+        'node_modules/react-native-zip-archive/android/src/main/java/com/rnziparchive/RNZipArchiveModule.java',
+        'requestedPaths.contains(fileHeader.getFileName())',
+      ),
+  },
 ];

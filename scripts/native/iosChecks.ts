@@ -169,4 +169,14 @@ export const IOS_CHECKS: Check[] = [
       assert.doesNotMatch(podspec, /RCT-Folly|AssetsLibrary/);
     },
   },
+  {
+    description: 'ios: selective unzip looks entries up in a set',
+    run(): void {
+      const source = readText(
+        'node_modules/react-native-zip-archive/ios/RNZipArchive.mm',
+      );
+      assert.match(source, /\[requestedPaths containsObject:/);
+      assert.doesNotMatch(source, /matchesSelection:filterEntries/);
+    },
+  },
 ];

@@ -1,11 +1,17 @@
+import {
+  fillField,
+  fillSearch,
+  getButton,
+  pressButton,
+  selectTab,
+} from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   createItemWithPhoto,
   deliverItem,
-  getButton,
   openNewItem,
   returnWithDamage,
-} from './support/photoSteps';
+} from './support/steps';
 
 test('check 2: creates an item with a camera photo and finds it', async ({
   page,
@@ -14,7 +20,7 @@ test('check 2: creates an item with a camera photo and finds it', async ({
   await openApp();
 
   await createItemWithPhoto(page, 'White arch', 2);
-  await page.getByLabel('Search inventory').fill('arch');
+  await fillSearch(page, 'arch');
 
   await expect(
     getButton(page, /White arch/).locator('img'),
@@ -26,12 +32,13 @@ test('check 3: explains a denied camera and still saves the item', async ({
   openApp,
 }) => {
   await openApp({ camera: 'denied' });
-  await openNewItem(page, 'White arch');
+  await openNewItem(page);
+  await fillField(page, 'Name', 'White arch');
 
-  await getButton(page, 'Camera').click();
+  await pressButton(page, 'Camera');
   await expect(page.getByText(/Camera access is off/)).toBeVisible();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(getButton(page, /White arch/)).toBeVisible();
 });
@@ -49,9 +56,9 @@ test('check 7: a split return with a note and a photo takes one unit out of serv
   await expect(page.getByText('5 of 5 · 1 photo · Chipped')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Complete' })).toBeVisible();
 
-  await getButton(page, 'Close').click();
-  await page.getByLabel('Inventory tab').click();
+  await pressButton(page, 'Close');
+  await selectTab(page, 'Inventory');
   await expect(getButton(page, /Plinth set/)).toContainText('1 damaged');
-  await getButton(page, 'Check availability').click();
+  await pressButton(page, 'Check availability');
   await expect(page.getByText(/4 of 5 free/)).toBeVisible();
 });

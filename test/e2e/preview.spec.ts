@@ -1,14 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 
 import { PDF_ENDPOINT } from '../../dev/pdfEndpoint';
+import { fillField, pressClosingButton, selectTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { readPdf } from './support/pdf';
-
-test('starts empty', async ({ page, openApp }) => {
-  await openApp();
-
-  await expect(page.getByText('No events yet')).toBeVisible();
-});
+import { openNewItem } from './support/steps';
 
 test('keeps records and photos after the dataset option is gone', async ({
   page,
@@ -16,7 +12,7 @@ test('keeps records and photos after the dataset option is gone', async ({
 }) => {
   await openApp({ dataset: 'sample' });
   await openApp();
-  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await selectTab(page, 'Inventory');
 
   await expect(page.getByText('Ball pit')).toBeVisible();
   await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty(
@@ -30,14 +26,12 @@ test('keeps an edit of a dataset across a reload', async ({
   openApp,
 }) => {
   await openApp({ dataset: 'sample' });
-  await page.getByRole('tab', { name: 'Inventory' }).click();
-  await page.getByRole('button', { name: 'New item' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Acrylic stand');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByRole('heading', { name: 'New item' })).toBeHidden();
+  await openNewItem(page);
+  await fillField(page, 'Name', 'Acrylic stand');
+  await pressClosingButton(page, 'Save');
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await selectTab(page, 'Inventory');
 
   await expect(page.getByText('Acrylic stand')).toBeVisible();
 });

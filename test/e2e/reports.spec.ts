@@ -1,26 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { readPdf } from './support/pdf';
 import {
   createItemWithPhoto,
   deliverItem,
-  getButton,
+  openRecord,
   returnWithDamage,
-} from './support/photoSteps';
+  waitForPdf,
+} from './support/steps';
 
 async function openReport(page: Page, eventName: string) {
-  await page.getByLabel('Search events').fill(eventName);
-  await getButton(page, new RegExp(eventName)).click();
-  await getButton(page, 'Export PDF').click();
+  await openRecord(page, eventName);
+  await pressButton(page, 'Export PDF');
 }
 
 async function shareReport(page: Page) {
-  await expect(page.getByAltText(/^Page 1 of/)).toBeVisible({
-    timeout: 60_000,
-  });
-  const { name, path } = await downloadFile(getButton(page, 'Share'));
+  await waitForPdf(page);
+  const { name, path } = await downloadFile(page, 'Share');
   return { name, ...(await readPdf(path)) };
 }
 
@@ -65,8 +64,8 @@ test('check 11: a photo, loading and a PDF need no network', async ({
   await createItemWithPhoto(page, 'White arch', 2);
   await deliverItem(page, 'White arch', 2);
   await returnWithDamage(page, 'White arch', 1);
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Export PDF').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Export PDF');
 
   const { text, imageCount } = await shareReport(page);
 

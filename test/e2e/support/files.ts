@@ -1,22 +1,27 @@
-import type { FileChooser, Locator } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
-/** Clicks `trigger` and answers the file chooser that it opens with `files`. */
+import { pressButton } from './controls';
+
+export const SPREADSHEET_DIRECTORY = 'test/fixtures/spreadsheets';
+
+/** Presses `buttonName` and answers the file chooser that it opens with `files`. */
 export async function selectFiles(
-  trigger: Locator,
+  page: Page,
+  buttonName: string | RegExp,
   files: Parameters<FileChooser['setFiles']>[0],
 ) {
   const [fileChooser] = await Promise.all([
-    trigger.page().waitForEvent('filechooser'),
-    trigger.click(),
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
   ]);
   await fileChooser.setFiles(files);
 }
 
-/** Clicks `trigger` and returns the file that the app shares or saves. */
-export async function downloadFile(trigger: Locator) {
+/** Presses `buttonName` and returns the file that the app shares or saves. */
+export async function downloadFile(page: Page, buttonName: string) {
   const [download] = await Promise.all([
-    trigger.page().waitForEvent('download'),
-    trigger.click(),
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
   ]);
   return { name: download.suggestedFilename(), path: await download.path() };
 }

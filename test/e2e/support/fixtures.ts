@@ -9,9 +9,9 @@ import {
 export const TODAY = '2027-06-11';
 
 const LOCAL_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
-const LAUNCH_TIMEOUT_MS = 90_000;
+const LAUNCH_TIMEOUT_MS = 60_000;
 
-interface PreviewFixtures {
+export interface PreviewFixtures {
   /** Opens the app on `TODAY`, unless `options` has another date, and waits for its first screen. */
   openApp(options?: PreviewOptions): Promise<void>;
   /** Changes options of the open app without a reload. `undefined` clears one. */

@@ -185,6 +185,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // An inline `require` is React Native's way to defer a module's evaluation.
+    files: ['app/features/spreadsheets/loadFileReader.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['app/services/native/**'],
     ignores: TEST_FILES,
     rules: restrictImports(BROWSER_AND_NODE_LIBRARIES),

@@ -1,5 +1,8 @@
 import { type BusinessRecords, indexById } from './records';
 
+/** The category of an item for which the user has chosen none. */
+export const FALLBACK_CATEGORY_NAME = 'Other';
+
 const DEFAULT_CATEGORY_NAMES = [
   'Arches',
   'Backdrops',
@@ -8,7 +11,7 @@ const DEFAULT_CATEGORY_NAMES = [
   'Linens',
   'Soft play',
   'Furniture',
-  'Other',
+  FALLBACK_CATEGORY_NAME,
 ];
 
 /** The records of a fresh install. Ids are fixed, because launch writes nothing. */

@@ -5,6 +5,14 @@ export function normalizeText(text: string): string {
   return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
 }
 
+/**
+ * Equal for two spellings of one name: ignores case and spacing.
+ * Accents count: "Rose" and "Rosé" are two colors.
+ */
+export function getNameKey(name: string): string {
+  return name.normalize('NFC').replace(/\s+/g, ' ').toLowerCase();
+}
+
 export interface SearchEntry<T> {
   value: T;
   normalizedText: string;

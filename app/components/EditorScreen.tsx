@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { HeaderButton } from './HeaderButton';
-import { Screen } from './Screen';
+import { Screen, type ScreenLayoutProps } from './Screen';
 import { ScreenScrollView } from './ScreenScrollView';
 
 export interface EditorLayoutProps {
@@ -19,12 +19,14 @@ export function EditorScreen({
   onSave,
   saveLabel = 'Save',
   isSaveDisabled,
+  footer,
   children,
-}: EditorLayoutProps): ReactElement {
+}: EditorLayoutProps & Pick<ScreenLayoutProps, 'footer'>): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen
       title={title}
+      footer={footer}
       headerLeft={<HeaderButton label="Cancel" onPress={navigation.goBack} />}
       headerRight={
         <HeaderButton

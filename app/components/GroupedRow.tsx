@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { type ColorName, SIZES, SPACING } from '@app/theme/tokens';
@@ -37,6 +37,11 @@ export function GroupedRow({
   onPress,
   hasChevron,
 }: GroupedRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // The trailing control wraps below the text when the text has less than this.
+  const flexBasis = (leading ? 144 : 100) * fontScale;
+  const contentStyle = [styles.content, { flexBasis }];
+
   const content = (
     <>
       {leading}
@@ -67,11 +72,11 @@ export function GroupedRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable onPress={() => onPress()} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -79,7 +84,6 @@ export function GroupedRow({
 }
 
 const styles = StyleSheet.create({
-  // The trailing control wraps below the text when both do not fit.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -89,7 +93,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 144,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     opacity: 0.01,
+    color: 'transparent',
   },
 });

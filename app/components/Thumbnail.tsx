@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { getPhotoPath } from '@app/services/paths';
 import { useServices } from '@app/services/ServicesContext';
 import { RADII, SIZES } from '@app/theme/tokens';
+import type { Item } from '@data/schema';
 
 import type { IconName } from './Icon';
 import { PhotoImage } from './PhotoImage';
@@ -28,4 +29,13 @@ export function Thumbnail({
       style={{ width: size, height: size, borderRadius: RADII.control }}
     />
   );
+}
+
+/** Shows the item's cover photo. `item` is absent once it has been deleted. */
+export function ItemThumbnail({
+  item,
+}: {
+  item: Item | undefined;
+}): ReactElement {
+  return <Thumbnail fileUri={item?.photos[0]?.fileUri} />;
 }

@@ -1,4 +1,5 @@
 import type { Tone } from '@app/theme/tokens';
+import { CONDITION_LABELS } from '@data/labels';
 import type { ReturnCondition } from '@data/schema';
 
 import type { IconName } from './Icon';
@@ -10,8 +11,12 @@ export interface ConditionStyle {
 }
 
 export const CONDITION_STYLES: Record<ReturnCondition, ConditionStyle> = {
-  good: { label: 'Good', icon: 'check', tone: 'success' },
-  dirty: { label: 'Dirty', icon: 'water', tone: 'warning' },
-  damaged: { label: 'Damaged', icon: 'hammer-wrench', tone: 'danger' },
-  missing: { label: 'Missing', icon: 'help', tone: 'missing' },
+  good: { label: CONDITION_LABELS.good, icon: 'check', tone: 'success' },
+  dirty: { label: CONDITION_LABELS.dirty, icon: 'water', tone: 'warning' },
+  damaged: {
+    label: CONDITION_LABELS.damaged,
+    icon: 'hammer-wrench',
+    tone: 'danger',
+  },
+  missing: { label: CONDITION_LABELS.missing, icon: 'help', tone: 'missing' },
 };

@@ -3,7 +3,9 @@ import { useWindowDimensions } from 'react-native';
 const MINIMUM_REGULAR_WIDTH = 360;
 
 /** True on small phones and with large text, where a row must stack its controls. */
-export function useIsNarrowLayout(): boolean {
+export function useIsNarrowLayout(
+  minimumWidth = MINIMUM_REGULAR_WIDTH,
+): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MINIMUM_REGULAR_WIDTH;
+  return width / fontScale < minimumWidth;
 }

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sortCategories } from '@data/categories/editing';
 import { createFormatter } from '@data/formatter';
 import { type BusinessRecords, findEvent, type RecordMap } from '@data/records';
 import type {
@@ -59,10 +60,7 @@ export const selectCurrencyCode = (state: RootState): string =>
 
 export const selectCategories = createAppSelector(
   [selectCategoriesById],
-  (categoriesById): Category[] =>
-    Object.values(categoriesById).sort(
-      (first, second) => first.sort - second.sort,
-    ),
+  sortCategories,
 );
 
 export const selectFormatter = createAppSelector(

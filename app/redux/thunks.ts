@@ -10,6 +10,7 @@ import type { BusinessRecords, RecordChanges } from '@data/records';
 import {
   rejectInput,
   type Rule,
+  type RuleContext,
   type RuleRejection,
   type ValidationIssue,
 } from '@data/rule';
@@ -70,6 +71,19 @@ export function retryWrite(): AppThunk<Promise<SaveResult>> {
   });
 }
 
+export function createRuleContext(
+  state: RootState,
+  services: Services,
+): RuleContext {
+  return {
+    records: selectRecords(state),
+    today: selectToday(state),
+    now: services.getCurrentTime().toISOString(),
+    createId: services.createId,
+    formatter: selectFormatter(state),
+  };
+}
+
 function evaluateRule<Input>(
   rule: Rule<Input>,
   input: Input,
@@ -80,13 +94,7 @@ function evaluateRule<Input>(
     return rejectInput('Your data hasn’t loaded yet.');
   }
   const records = selectRecords(state);
-  const result = rule(input, {
-    records,
-    today: selectToday(state),
-    now: services.getCurrentTime().toISOString(),
-    createId: services.createId,
-    formatter: selectFormatter(state),
-  });
+  const result = rule(input, createRuleContext(state, services));
   if (!result.isAccepted) {
     return result;
   }

@@ -1,15 +1,24 @@
+import type { RecordMap } from '../records';
 import {
   acceptChanges,
   rejectInput,
   rejectSchemaError,
   type Rule,
 } from '../rule';
-import { categorySchema } from '../schema';
-import { findOrCreateCategory } from './findOrCreateCategory';
+import { type Category, categorySchema } from '../schema';
+import { createCategoryResolver } from './categoryResolver';
 
 const CATEGORY_DELETED_MESSAGE = 'This category has been deleted.';
 
 const categoryNameSchema = categorySchema.pick({ name: true });
+
+export function sortCategories(
+  categoriesById: RecordMap<Category>,
+): Category[] {
+  return Object.values(categoriesById).sort(
+    (first, second) => first.sort - second.sort,
+  );
+}
 
 export const saveCategory: Rule<{
   categoryId: string;
@@ -27,10 +36,10 @@ export const saveCategory: Rule<{
   }
 
   const { name } = result.data;
-  const category = findOrCreateCategory(name, {
+  const category = createCategoryResolver({
     ...context,
     createId: () => categoryId,
-  });
+  })(name);
   if (category.id !== categoryId) {
     return rejectInput(
       `You already have a category called “${category.name}”.`,
@@ -47,9 +56,7 @@ export const moveCategory: Rule<{ categoryId: string; offset: -1 | 1 }> = (
   { categoryId, offset },
   { records },
 ) => {
-  const categories = Object.values(records.categories).sort(
-    (first, second) => first.sort - second.sort,
-  );
+  const categories = sortCategories(records.categories);
   const index = categories.findIndex(({ id }) => id === categoryId);
   if (index === -1) {
     return rejectInput(CATEGORY_DELETED_MESSAGE);

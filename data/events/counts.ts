@@ -27,6 +27,10 @@ export function getUncountedQty(line: EventLine): number {
   return line.qty - getCountedQty(line);
 }
 
+export function getPlannedQty(line: EventLine): number {
+  return line.plannedQty ?? line.qty;
+}
+
 /** Units counted back in usable condition are free again. */
 export function getReservedQty(line: EventLine): number {
   return line.qty - line.goodQty - line.dirtyQty;

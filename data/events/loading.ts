@@ -1,6 +1,6 @@
 import { rejectInput, rejectSchemaError } from '../rule';
-import { type EventLine, quantitySchema } from '../schema';
-import { getEventTotals, hasReturnCounts } from './counts';
+import { type EventLine, quantitySchema, type RentalEvent } from '../schema';
+import { getEventTotals, getPlannedQty, hasReturnCounts } from './counts';
 import {
   acceptEvent,
   createEventRule,
@@ -9,6 +9,7 @@ import {
   replaceLine,
   type StatusGuard,
 } from './eventRule';
+import { isOut } from './status';
 
 const LOADING_GUARD: StatusGuard = {
   statuses: ['loading'],
@@ -81,6 +82,10 @@ export const markDelivered = createEventRule(
   },
 );
 
+export function canReturnToLoading(event: RentalEvent): boolean {
+  return isOut(event) && !hasReturnCounts(event);
+}
+
 export const returnToLoading = createEventRule(
   { statuses: ['out', 'returning'], message: 'This event isn’t out.' },
   (event, _input, { records, now }) => {
@@ -99,9 +104,10 @@ export const returnToLoading = createEventRule(
     return acceptEvent({
       ...event,
       status: 'loading',
-      lines: event.lines.map(({ plannedQty, ...line }) => ({
+      lines: event.lines.map(line => ({
         ...line,
-        qty: plannedQty ?? line.qty,
+        qty: getPlannedQty(line),
+        plannedQty: undefined,
         updatedAt: now,
       })),
     });

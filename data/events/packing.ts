@@ -13,6 +13,7 @@ import {
   type KitEntry,
   type RentalEvent,
 } from '../schema';
+import { getPlannedQty } from './counts';
 import {
   acceptEvent,
   createEventRule,
@@ -123,7 +124,7 @@ export function getPlannedEntries(
   return {
     entries: event.lines
       .filter(isActive)
-      .map(line => ({ itemId: line.itemId, qty: line.plannedQty ?? line.qty })),
+      .map(line => ({ itemId: line.itemId, qty: getPlannedQty(line) })),
     skippedNames: event.lines
       .filter(line => !isActive(line))
       .map(line => getLineName(event, line, itemsById)),

@@ -1,3 +1,4 @@
+import { formatEventNames } from '../events/formatEventNames';
 import type { Formatter } from '../formatter';
 import type { BusinessRecords } from '../records';
 import {
@@ -7,7 +8,6 @@ import {
   type RuleContext,
   type RuleResult,
 } from '../rule';
-import { formatEventNames } from './formatEventNames';
 import { ITEM_DELETED_MESSAGE } from './saveItem';
 import { listItemBookings } from './schedule';
 

@@ -1,5 +1,5 @@
 import { parseAmount } from '../amounts';
-import { findOrCreateCategory } from '../categories/findOrCreateCategory';
+import { createCategoryResolver } from '../categories/categoryResolver';
 import { applyChanges } from '../records';
 import {
   acceptChanges,
@@ -79,7 +79,7 @@ export const saveItem: Rule<SaveItemInput> = (
   const category =
     values.newCategoryName === undefined
       ? undefined
-      : findOrCreateCategory(values.newCategoryName.trim(), context);
+      : createCategoryResolver(context)(values.newCategoryName.trim());
   const item: Item = {
     ...baseItem,
     name: values.name,

@@ -1,5 +1,6 @@
 import { createStockIndex, type StockIndex } from '../availability';
 import { getOutOfServiceQty } from '../conditions/pending';
+import { formatEventNames } from '../events/formatEventNames';
 import {
   type BusiestDay,
   findBusiestDay,
@@ -11,9 +12,11 @@ import {
   type ValidationIssue,
 } from '../rule';
 import { type Item, itemSchema } from '../schema';
-import { formatEventNames } from './formatEventNames';
 
-function createRecordsStockIndex({ records, today }: RuleContext): StockIndex {
+export function createRecordsStockIndex({
+  records,
+  today,
+}: RuleContext): StockIndex {
   return createStockIndex({
     events: Object.values(records.openEvents),
     conditionRecords: Object.values(records.conditionRecords),

@@ -1,16 +1,10 @@
 import { getConditionQty, type ReturnCounts } from '../events/counts';
 import type { Formatter } from '../formatter';
+import { CONDITION_LABELS } from '../labels';
 import type { ReturnCondition } from '../schema';
 import { html, type Markup } from './html';
 import { LAYOUT } from './styles';
 import type { Metric, TableColumn } from './types';
-
-const CONDITION_LABELS: Record<ReturnCondition, string> = {
-  good: 'Good',
-  dirty: 'Dirty',
-  damaged: 'Damaged',
-  missing: 'Missing',
-};
 
 export function listConditionColumns(
   conditions: readonly ReturnCondition[],

@@ -1,9 +1,6 @@
+import { getPlannedQty } from '../events/counts';
 import type { Formatter } from '../formatter';
 import type { EventLine } from '../schema';
-
-export function getPlannedQty(line: EventLine): number {
-  return line.plannedQty ?? line.qty;
-}
 
 /** Returns `undefined` for a line that was delivered in full or not yet. */
 export function describeShortDelivery(

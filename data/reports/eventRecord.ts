@@ -1,5 +1,6 @@
 import {
   getEventTotals,
+  getPlannedQty,
   getUncountedQty,
   RETURN_CONDITIONS,
 } from '../events/counts';
@@ -10,7 +11,7 @@ import {
   listConditionMetrics,
   renderConditionCells,
 } from './conditions';
-import { describeShortDelivery, getPlannedQty } from './delivery';
+import { describeShortDelivery } from './delivery';
 import { renderEvidence } from './evidence';
 import { html } from './html';
 import { renderEventNotes } from './notes';

@@ -1,18 +1,11 @@
 import type { Formatter } from '../formatter';
-import type { EventStatus, RentalEvent } from '../schema';
+import { STATUS_LABELS } from '../labels';
+import type { RentalEvent } from '../schema';
 import { html, type Markup } from './html';
 import { renderImage } from './images';
 import { getContentSize } from './pageFormat';
 import { estimateTextHeight, LAYOUT, TEXT_STYLES } from './styles';
 import type { Block, Metric, ReportInput } from './types';
-
-const STATUS_LABELS: Record<EventStatus, string> = {
-  draft: 'Draft',
-  loading: 'Loading',
-  out: 'Out',
-  returning: 'Returning',
-  closed: 'Closed',
-};
 
 interface Detail {
   label: string;

@@ -1,11 +1,13 @@
-import { createStockIndex } from '../availability';
+import { createCategoryResolver } from '../categories/categoryResolver';
 import type { Formatter } from '../formatter';
+import { FALLBACK_CATEGORY_NAME } from '../initialRecords';
 import { BLANK_ITEM_FIELDS } from '../items/saveItem';
-import { validateItem } from '../items/validateItem';
+import { createRecordsStockIndex, validateItem } from '../items/validateItem';
 import { LIMITS } from '../limits';
 import type { RecordChanges } from '../records';
 import type { RuleContext, ValidationIssue } from '../rule';
 import type { Category, Item } from '../schema';
+import { getNameKey } from '../search';
 import { normalizeLineEndings, removeLineBreaks } from './cells';
 import { type Field, FIELDS } from './fields';
 import {
@@ -15,12 +17,7 @@ import {
   type RowValues,
 } from './itemRows';
 import type { ColumnMapping } from './mapping';
-import {
-  getNameKey,
-  groupItemRows,
-  mergeRowValues,
-  type RowGroup,
-} from './rowGroups';
+import { groupItemRows, mergeRowValues, type RowGroup } from './rowGroups';
 import { type Sheet, SpreadsheetError } from './sheet';
 
 export interface PlannedItem {
@@ -39,31 +36,6 @@ export interface ImportPlan {
   /** In row order. */
   rejectedRows: RejectedRow[];
   newCategories: Category[];
-}
-
-const DEFAULT_CATEGORY_NAME = 'Other';
-
-/** Returns the category of each name, creating the missing ones. */
-function createCategoryResolver({
-  records,
-  createId,
-}: RuleContext): (name: string) => Category {
-  const categories = Object.values(records.categories);
-  const categoriesByName = new Map(
-    categories.map(category => [getNameKey(category.name), category]),
-  );
-  let lastSort = categories.reduce((max, { sort }) => Math.max(max, sort), -1);
-
-  return name => {
-    const nameKey = getNameKey(name);
-    const category = categoriesByName.get(nameKey) ?? {
-      id: createId(),
-      name,
-      sort: ++lastSort,
-    };
-    categoriesByName.set(nameKey, category);
-    return category;
-  };
 }
 
 /** Compares with `item` as its exported row reads back, so that an export changes nothing. */
@@ -105,7 +77,7 @@ function planItem(
   const category =
     storedCategory && !changedFields.includes('categoryName')
       ? storedCategory
-      : resolveCategory(values.categoryName ?? DEFAULT_CATEGORY_NAME);
+      : resolveCategory(values.categoryName ?? FALLBACK_CATEGORY_NAME);
   const edits = changedFields
     .filter(field => field !== 'categoryName')
     .map(field => [field, values[field]]);
@@ -159,16 +131,11 @@ export function planImport(
   mapping: ColumnMapping,
   context: RuleContext,
 ): ImportPlan {
-  const { records, today } = context;
+  const { records } = context;
   const parsed = parseItemRows(sheet, mapping);
   const grouped = groupItemRows(parsed.itemRows, records.items);
   const resolveCategory = createCategoryResolver(context);
-  const stock = createStockIndex({
-    events: Object.values(records.openEvents),
-    conditionRecords: Object.values(records.conditionRecords),
-    today,
-    turnaroundDays: records.settings.turnaroundDays,
-  });
+  const stock = createRecordsStockIndex(context);
 
   const plannedItems: PlannedItem[] = [];
   const rejectedRows = [...parsed.rejectedRows, ...grouped.rejectedRows];

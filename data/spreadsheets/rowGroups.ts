@@ -1,6 +1,7 @@
 import { addTags } from '../items/tags';
 import type { RecordMap } from '../records';
 import type { Item } from '../schema';
+import { getNameKey } from '../search';
 import type { ItemRow, RejectedRow, RowValues } from './itemRows';
 
 /** The rows that describe one item. */
@@ -8,11 +9,6 @@ export interface RowGroup {
   rows: ItemRow[];
   /** The item that the rows update. Absent for a new item. */
   storedItem?: Item;
-}
-
-/** Ignores case and spacing. Accents count: "Rose" and "Rosé" are two colors. */
-export function getNameKey(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, ' ').toLowerCase();
 }
 
 /** An archived item is listed only when no item in use has its name. */

@@ -8,8 +8,8 @@ import {
   selectToday,
 } from '@app/redux/selectors';
 import type { StockIndex } from '@data/availability';
+import { formatEventNames } from '@data/events/formatEventNames';
 import { isOverdue } from '@data/events/status';
-import { formatEventNames } from '@data/items/formatEventNames';
 import { groupReservationsByItemId } from '@data/reservations';
 import type { RentalEvent } from '@data/schema';
 

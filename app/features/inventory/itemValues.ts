@@ -1,4 +1,5 @@
 import { formatAmountInput } from '@data/amounts';
+import { FALLBACK_CATEGORY_NAME } from '@data/initialRecords';
 import type { ItemValues } from '@data/items/saveItem';
 import { LIMITS } from '@data/limits';
 import type { Category, Item } from '@data/schema';
@@ -18,7 +19,8 @@ const BLANK_VALUES: ItemValues = {
 
 export function getNewItemValues(categories: Category[]): ItemValues {
   const category =
-    categories.find(({ name }) => name === 'Other') ?? categories[0];
+    categories.find(({ name }) => name === FALLBACK_CATEGORY_NAME) ??
+    categories[0];
   return { ...BLANK_VALUES, categoryId: category?.id ?? '' };
 }
 

@@ -1,12 +1,8 @@
 import { Buffer } from 'buffer';
 
 import type { AppThunk } from '@app/redux/createAppStore';
-import {
-  selectFormatter,
-  selectRecords,
-  selectToday,
-} from '@app/redux/selectors';
-import { replaceRecords } from '@app/redux/thunks';
+import { selectRecords, selectToday } from '@app/redux/selectors';
+import { createRuleContext, replaceRecords } from '@app/redux/thunks';
 import { getTemporaryDirectory } from '@app/services/paths';
 import type { ProgressListener, SharedFile } from '@app/services/types';
 import { applyChanges } from '@data/records';
@@ -61,16 +57,8 @@ export function previewImport(
   sheet: Sheet,
   mapping: ColumnMapping,
 ): AppThunk<ImportPlan> {
-  return (_dispatch, getState, { services }) => {
-    const state = getState();
-    return planImport(sheet, mapping, {
-      records: selectRecords(state),
-      today: selectToday(state),
-      now: services.getCurrentTime().toISOString(),
-      createId: services.createId,
-      formatter: selectFormatter(state),
-    });
-  };
+  return (_dispatch, getState, { services }) =>
+    planImport(sheet, mapping, createRuleContext(getState(), services));
 }
 
 /**

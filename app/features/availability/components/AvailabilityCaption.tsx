@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@app/components/AppText';
 import { StatusText } from '@app/components/StatusText';
-import { formatPendingQty } from '@app/features/conditions/conditionText';
+import { WashingFlag } from '@app/features/conditions/components/WashingFlag';
 import { selectPendingByItemId } from '@app/features/conditions/selectors';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
@@ -86,12 +86,7 @@ export function AvailabilityCaption({
           numberOfLines={2}
         />
       )}
-      {pending.dirty > 0 && (
-        <StatusText
-          text={formatPendingQty('dirty', pending.dirty, formatter)}
-          tone="warning"
-        />
-      )}
+      <WashingFlag itemId={item.id} />
     </>
   );
 }

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { DateRangeSection } from '@app/components/DateRangeSection';
 import { EmptyState } from '@app/components/EmptyState';
 import { FilterChips } from '@app/components/FilterChips';
-import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { GroupedList } from '@app/components/GroupedList';
 import { GroupLabel } from '@app/components/GroupLabel';
-import { ScreenList } from '@app/components/ScreenList';
-import { ItemFilterBar } from '@app/features/picker/components/ItemFilterBar';
-import { NoMatchesState } from '@app/features/picker/components/NoMatchesState';
-import { useItemFilter } from '@app/features/picker/hooks/useItemFilter';
+import { ItemFilterBar } from '@app/features/inventory/components/ItemFilterBar';
+import { NoMatchesState } from '@app/features/inventory/components/NoMatchesState';
+import { useItemFilter } from '@app/features/inventory/hooks/useItemFilter';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useScreenSelector } from '@app/hooks/useScreenSelector';
 import { useAppSelector } from '@app/redux/hooks';
@@ -66,16 +65,10 @@ export function AvailabilityList(): ReactElement {
   }
 
   return (
-    <ScreenList
-      data={rangeError ? [] : items}
-      keyExtractor={item => item.id}
-      renderItem={({ item, index }) => (
-        <GroupedCell {...getCellPosition(index, items.length)}>
-          <AvailabilityRow
-            item={item}
-            lookUpAvailability={lookUpAvailability}
-          />
-        </GroupedCell>
+    <GroupedList
+      rows={rangeError ? [] : items}
+      renderRow={item => (
+        <AvailabilityRow item={item} lookUpAvailability={lookUpAvailability} />
       )}
       ListHeaderComponent={
         <>

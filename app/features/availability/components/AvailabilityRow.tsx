@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { GroupedRow } from '@app/components/GroupedRow';
-import { Thumbnail } from '@app/components/Thumbnail';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useActionMenu } from '@app/hooks/useActionMenu';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppStore } from '@app/redux/hooks';
@@ -54,7 +54,7 @@ export function AvailabilityRow({
     <GroupedRow
       isProminent
       title={item.name}
-      leading={<Thumbnail fileUri={item.photos[0]?.fileUri} />}
+      leading={<ItemThumbnail item={item} />}
       onPress={eventIds.length > 0 ? openMenu : openItem}
     >
       <AvailabilityCaption isDetailed item={item} availability={availability} />

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
+import { EmptyInventoryState } from '@app/features/inventory/components/EmptyInventoryState';
 import { selectActiveItems } from '@app/features/inventory/selectors';
-import { EmptyInventoryState } from '@app/features/picker/components/EmptyInventoryState';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { AvailabilityList } from '../components/AvailabilityList';

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
 import { HeaderButton } from '@app/components/HeaderButton';
+import { ProgressState } from '@app/components/ProgressState';
 import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 
 import { BackupFailure } from '../components/BackupFailure';
-import { BackupProgressView } from '../components/BackupProgressView';
 import { ExportSummary } from '../components/ExportSummary';
 import { useBackupDelivery } from '../hooks/useBackupDelivery';
 import { useBackupExport } from '../hooks/useBackupExport';
@@ -54,7 +54,7 @@ function ExportAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
       }
     >
       <ScreenScrollView>
-        {step.name === 'exporting' && <BackupProgressView {...step.progress} />}
+        {step.name === 'exporting' && <ProgressState {...step.progress} />}
         {step.name === 'ready' && (
           <ExportSummary backup={step.backup} isDelivered={isDelivered} />
         )}

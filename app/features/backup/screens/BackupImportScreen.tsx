@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { HeaderButton } from '@app/components/HeaderButton';
+import { ProgressState } from '@app/components/ProgressState';
 import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { useToast } from '@app/components/ToastProvider';
@@ -11,7 +12,6 @@ import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import type { ConfirmationOptions } from '@app/services/types';
 
 import { BackupFailure } from '../components/BackupFailure';
-import { BackupProgressView } from '../components/BackupProgressView';
 import { ImportPreview } from '../components/ImportPreview';
 import { useBackupImport } from '../hooks/useBackupImport';
 
@@ -74,7 +74,7 @@ export function BackupImportScreen(): ReactElement {
             }}
           />
         )}
-        {'progress' in step && <BackupProgressView {...step.progress} />}
+        {'progress' in step && <ProgressState {...step.progress} />}
         {step.name === 'preview' && (
           <ImportPreview
             backup={step.backup}

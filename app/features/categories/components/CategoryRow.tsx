@@ -24,7 +24,7 @@ export function CategoryRow({
 }: CategoryRowProps): ReactElement {
   const { id: categoryId, name } = category;
   const navigation = useNavigation();
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const { triggerHaptic } = useServices();
   const { formatCount } = useFormatter();
   const itemCount = useAppSelector(state =>
@@ -33,7 +33,7 @@ export function CategoryRow({
 
   function moveRow(offset: -1 | 1): void {
     triggerHaptic('selection');
-    runRule(moveCategory, { categoryId, offset }, 'Not moved');
+    applyRuleAction(moveCategory, { categoryId, offset }, 'Not moved');
   }
 
   return (

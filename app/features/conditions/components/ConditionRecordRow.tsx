@@ -4,7 +4,7 @@ import { AppText } from '@app/components/AppText';
 import { CONDITION_STYLES } from '@app/components/conditionStyles';
 import { GroupedRow } from '@app/components/GroupedRow';
 import { StatusText } from '@app/components/StatusText';
-import { Thumbnail } from '@app/components/Thumbnail';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';
@@ -33,7 +33,7 @@ export function ConditionRecordRow({
     <GroupedRow
       isProminent
       title={item?.name ?? 'Deleted item'}
-      leading={<Thumbnail fileUri={item?.photos[0]?.fileUri} />}
+      leading={<ItemThumbnail item={item} />}
       onPress={onPress}
     >
       <StatusText

@@ -14,7 +14,7 @@ import { selectPendingByItemId } from '../selectors';
 export function DirtySectionHeader(): ReactElement {
   const { dialogs } = useServices();
   const { formatCount } = useFormatter();
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const { runTask } = useExclusiveTask();
   const pendingByItemId = useAppSelector(selectPendingByItemId);
 
@@ -29,7 +29,7 @@ export function DirtySectionHeader(): ReactElement {
       confirmLabel: 'Mark cleaned',
     });
     if (isConfirmed) {
-      await runRule(markAllCleaned, undefined, 'Not marked cleaned');
+      await applyRuleAction(markAllCleaned, undefined, 'Not marked cleaned');
     }
   }
 

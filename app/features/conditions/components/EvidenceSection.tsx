@@ -1,18 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionRow } from '@app/components/ActionRow';
 import { AppText } from '@app/components/AppText';
 import { GroupedSection } from '@app/components/GroupedSection';
-import { PhotoViewer } from '@app/features/photos/components/PhotoViewer';
+import { StoredPhotos } from '@app/features/photos/components/StoredPhotos';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
 import { SPACING } from '@app/theme/tokens';
 import type { ConditionRecord } from '@data/schema';
 
 import { selectSourceLine } from '../selectors';
-import { PhotoThumbnails } from './PhotoThumbnails';
 
 /** What was recorded at the return. Empty for damage reported in storage. */
 export function EvidenceSection({
@@ -23,7 +22,7 @@ export function EvidenceSection({
   const navigation =
     useNavigation<ScreenProps<'ConditionResolution'>['navigation']>();
   const line = useAppSelector(state => selectSourceLine(state, record));
-  const [viewerIndex, setViewerIndex] = useState<number>();
+
   const { eventId } = record;
   if (eventId === undefined) {
     return null;
@@ -46,39 +45,24 @@ export function EvidenceSection({
   }
 
   return (
-    <>
-      <GroupedSection title="From the return">
-        {(note || photos.length > 0) && (
-          <View style={styles.evidence}>
-            {photos.length > 0 && (
-              <PhotoThumbnails
-                photos={photos}
-                size={72}
-                onSelect={setViewerIndex}
-              />
-            )}
-            {note ? (
-              <AppText
-                variant="callout"
-                color={line ? 'textPrimary' : 'textSecondary'}
-              >
-                {note}
-              </AppText>
-            ) : null}
-          </View>
-        )}
-        {line && (
-          <ActionRow label="Open event" onPress={() => openEvent(eventId)} />
-        )}
-      </GroupedSection>
-      {viewerIndex !== undefined && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(undefined)}
-        />
+    <GroupedSection title="From the return">
+      {(note || photos.length > 0) && (
+        <View style={styles.evidence}>
+          {photos.length > 0 && <StoredPhotos photos={photos} />}
+          {note ? (
+            <AppText
+              variant="callout"
+              color={line ? 'textPrimary' : 'textSecondary'}
+            >
+              {note}
+            </AppText>
+          ) : null}
+        </View>
       )}
-    </>
+      {line && (
+        <ActionRow label="Open event" onPress={() => openEvent(eventId)} />
+      )}
+    </GroupedSection>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ActionRow } from '@app/components/ActionRow';
 import { GroupedSection } from '@app/components/GroupedSection';
+import { QuantityRow } from '@app/components/QuantityRow';
 import { SheetScreen } from '@app/components/SheetScreen';
 import { useToast } from '@app/components/ToastProvider';
 import { useEditor } from '@app/hooks/useEditor';
@@ -21,7 +22,6 @@ import type { ConditionRecord } from '@data/schema';
 import { RESOLUTION_VERBS } from '../conditionText';
 import { ConditionRecordRow } from './ConditionRecordRow';
 import { EvidenceSection } from './EvidenceSection';
-import { QuantityRow } from './QuantityRow';
 
 export function ResolutionForm({
   record,

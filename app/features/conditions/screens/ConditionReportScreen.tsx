@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { CONDITION_STYLES } from '@app/components/conditionStyles';
 import { GroupedRow } from '@app/components/GroupedRow';
 import { GroupedSection } from '@app/components/GroupedSection';
+import { QuantityRow } from '@app/components/QuantityRow';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import { SheetScreen } from '@app/components/SheetScreen';
-import { Thumbnail } from '@app/components/Thumbnail';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useEditor } from '@app/hooks/useEditor';
 import { useFormatter } from '@app/hooks/useFormatter';
 import type { ScreenProps } from '@app/navigation/types';
@@ -21,7 +22,6 @@ import {
 } from '@data/conditions/reportCondition';
 import type { Condition } from '@data/schema';
 
-import { QuantityRow } from '../components/QuantityRow';
 import { RESOLUTION_VERBS } from '../conditionText';
 import { selectPendingByItemId } from '../selectors';
 
@@ -85,7 +85,7 @@ export function ConditionReportScreen({
             isProminent
             title={item.name}
             subtitle={`${formatNumber(item.totalQty)} owned`}
-            leading={<Thumbnail fileUri={item.photos[0]?.fileUri} />}
+            leading={<ItemThumbnail item={item} />}
           />
         )}
         <QuantityRow

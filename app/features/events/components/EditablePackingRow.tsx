@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { QuantityStepper } from '@app/components/QuantityStepper';
+import { StepperRow } from '@app/components/StepperRow';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useToast } from '@app/components/ToastProvider';
 import { AvailabilityCaption } from '@app/features/availability/components/AvailabilityCaption';
 import { useActionMenu } from '@app/hooks/useActionMenu';
@@ -20,7 +22,6 @@ import {
 } from '../confirmations';
 import type { LineDetails } from '../hooks/useLine';
 import { selectLineAvailability } from '../selectors';
-import { LineLayout } from './LineLayout';
 import { SwipeToRemove } from './SwipeToRemove';
 
 export function EditablePackingRow({
@@ -105,9 +106,9 @@ export function EditablePackingRow({
   }
 
   const row = (
-    <LineLayout
+    <StepperRow
       name={name}
-      item={item}
+      picture={<ItemThumbnail item={item} />}
       touchableProps={{
         accessibilityHint: 'Opens a menu to view or remove the item',
         onPress: openMenu,
@@ -130,7 +131,7 @@ export function EditablePackingRow({
           requiredQty={line.qty}
         />
       )}
-    </LineLayout>
+    </StepperRow>
   );
 
   return status === 'draft' ? (

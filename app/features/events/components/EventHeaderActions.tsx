@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@app/components/IconButton';
 import { useActionMenu } from '@app/hooks/useActionMenu';
-import { hasReturnCounts } from '@data/events/counts';
-import { isOut, isUpcoming } from '@data/events/status';
+import { canReturnToLoading } from '@data/events/loading';
+import { isUpcoming } from '@data/events/status';
 import type { RentalEvent } from '@data/schema';
 
 import { useEventActions } from '../hooks/useEventActions';
@@ -43,11 +43,10 @@ export function EventHeaderActions({
           onSelect: () =>
             navigation.navigate('KitEditor', { sourceEventId: eventId }),
         },
-        isOut(event) &&
-          !hasReturnCounts(event) && {
-            label: 'Back to loading',
-            onSelect: actions.returnToLoading,
-          },
+        canReturnToLoading(event) && {
+          label: 'Back to loading',
+          onSelect: actions.returnToLoading,
+        },
         event.status === 'closed' && {
           label: 'Reopen event',
           onSelect: actions.reopenEvent,

@@ -5,18 +5,15 @@ import { useAppSelector } from '@app/redux/hooks';
 import { selectToday } from '@app/redux/selectors';
 import type { Tone } from '@app/theme/tokens';
 import { isOverdue } from '@data/events/status';
+import { STATUS_LABELS } from '@data/labels';
 import type { EventStatus, RentalEvent } from '@data/schema';
 
-const STATUS_CHIPS: Record<
-  EventStatus | 'overdue',
-  { label: string; tone: Tone }
-> = {
-  draft: { label: 'Draft', tone: 'textSecondary' },
-  loading: { label: 'Loading', tone: 'warning' },
-  out: { label: 'Out', tone: 'accent' },
-  returning: { label: 'Returning', tone: 'info' },
-  overdue: { label: 'Overdue', tone: 'danger' },
-  closed: { label: 'Closed', tone: 'success' },
+const STATUS_TONES: Record<EventStatus, Tone> = {
+  draft: 'textSecondary',
+  loading: 'warning',
+  out: 'accent',
+  returning: 'info',
+  closed: 'success',
 };
 
 export function EventStatusChip({
@@ -25,9 +22,12 @@ export function EventStatusChip({
   event: RentalEvent;
 }): ReactElement {
   const today = useAppSelector(selectToday);
-  return (
+  return isOverdue(event, today) ? (
+    <Chip label="Overdue" tone="danger" />
+  ) : (
     <Chip
-      {...STATUS_CHIPS[isOverdue(event, today) ? 'overdue' : event.status]}
+      label={STATUS_LABELS[event.status]}
+      tone={STATUS_TONES[event.status]}
     />
   );
 }

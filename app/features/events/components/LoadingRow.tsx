@@ -9,16 +9,18 @@ import Animated, {
 import { AppText } from '@app/components/AppText';
 import { Icon } from '@app/components/Icon';
 import { QuantityStepper } from '@app/components/QuantityStepper';
+import { StepperRow } from '@app/components/StepperRow';
+import { ItemThumbnail } from '@app/components/Thumbnail';
+import { WashingFlag } from '@app/features/conditions/components/WashingFlag';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useRuleAction } from '@app/hooks/useRuleAction';
 import { useServices } from '@app/services/ServicesContext';
+import { getPlannedQty } from '@data/events/counts';
 import { isFullyLoaded, setLoadedQty } from '@data/events/loading';
 import type { Formatter } from '@data/formatter';
 import type { EventLine } from '@data/schema';
 
 import type { LineDetails } from '../hooks/useLine';
-import { LineLayout } from './LineLayout';
-import { WashingFlag } from './WashingFlag';
 
 const TICK_STATES = {
   empty: {
@@ -38,7 +40,7 @@ function getTickState(line: EventLine): keyof typeof TICK_STATES {
 }
 
 function formatLoadedQty(line: EventLine, { formatNumber }: Formatter): string {
-  const plannedQty = line.plannedQty ?? line.qty;
+  const plannedQty = getPlannedQty(line);
   if (line.qty === 0) {
     return 'Not sent';
   }
@@ -83,9 +85,9 @@ export function LoadingRow({
   }
 
   return (
-    <LineLayout
+    <StepperRow
       name={name}
-      item={item}
+      picture={<ItemThumbnail item={item} />}
       touchableProps={
         isEditable
           ? {
@@ -122,6 +124,6 @@ export function LoadingRow({
       {(isEditable || status === 'draft') && (
         <WashingFlag itemId={line.itemId} />
       )}
-    </LineLayout>
+    </StepperRow>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@app/components/AppText';
+import { StepperRow } from '@app/components/StepperRow';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { isUpcoming } from '@data/events/status';
 
 import type { LineDetails } from '../hooks/useLine';
 import { EditablePackingRow } from './EditablePackingRow';
-import { LineLayout } from './LineLayout';
 
 export function PackingRow(details: LineDetails): ReactElement {
   const { formatNumber } = useFormatter();
@@ -16,9 +17,9 @@ export function PackingRow(details: LineDetails): ReactElement {
   }
 
   return (
-    <LineLayout
+    <StepperRow
       name={name}
-      item={item}
+      picture={<ItemThumbnail item={item} />}
       accessory={
         <AppText
           variant={line.qty > 0 ? 'headline' : 'callout'}
@@ -33,6 +34,6 @@ export function PackingRow(details: LineDetails): ReactElement {
           {`${formatNumber(line.plannedQty)} planned`}
         </AppText>
       )}
-    </LineLayout>
+    </StepperRow>
   );
 }

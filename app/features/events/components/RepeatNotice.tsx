@@ -4,6 +4,8 @@ import { Notice } from '@app/components/Notice';
 import { useFormatter } from '@app/hooks/useFormatter';
 import type { PlannedEntries } from '@data/events/packing';
 
+import { SkippedItemsNotice } from './SkippedItemsNotice';
+
 /** Says what a repeated event takes from its source. */
 export function RepeatNotice({ plan }: { plan: PlannedEntries }): ReactElement {
   const { formatCount } = useFormatter();
@@ -14,13 +16,7 @@ export function RepeatNotice({ plan }: { plan: PlannedEntries }): ReactElement {
         icon="content-copy"
         message={`Choose the new dates. The packing list of ${formatCount(plan.entries.length, 'item')} is copied.`}
       />
-      {plan.skippedNames.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="alert"
-          message={`Skipped because archived or deleted: ${plan.skippedNames.join(', ')}.`}
-        />
-      )}
+      <SkippedItemsNotice names={plan.skippedNames} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
@@ -7,9 +7,7 @@ import { GroupedRow } from '@app/components/GroupedRow';
 import { GroupedSection } from '@app/components/GroupedSection';
 import { IconTile } from '@app/components/IconTile';
 import { SheetScreen } from '@app/components/SheetScreen';
-import { Thumbnail } from '@app/components/Thumbnail';
-import { Touchable } from '@app/components/Touchable';
-import { PhotoViewer } from '@app/features/photos/components/PhotoViewer';
+import { StoredPhotos } from '@app/features/photos/components/StoredPhotos';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { SPACING } from '@app/theme/tokens';
 import { getConditionQty, RETURN_CONDITIONS } from '@data/events/counts';
@@ -19,7 +17,6 @@ import type { LineDetails } from '../hooks/useLine';
 /** The read-only return entry of a closed event. */
 export function ReturnEntrySummary({ line, name }: LineDetails): ReactElement {
   const { formatNumber } = useFormatter();
-  const [viewedIndex, setViewedIndex] = useState<number>();
 
   return (
     <SheetScreen title={name} isDirty={false}>
@@ -41,43 +38,22 @@ export function ReturnEntrySummary({ line, name }: LineDetails): ReactElement {
       </GroupedSection>
       {line.returnNote && (
         <GroupedSection title="Note">
-          <AppText selectable style={styles.note}>
+          <AppText selectable style={styles.content}>
             {line.returnNote}
           </AppText>
         </GroupedSection>
       )}
       {line.photos.length > 0 && (
         <GroupedSection title="Photos">
-          <View style={styles.photos}>
-            {line.photos.map((photo, index) => (
-              <Touchable
-                key={photo.id}
-                aria-label={photo.caption ?? `Photo ${index + 1}`}
-                onPress={() => setViewedIndex(index)}
-              >
-                <Thumbnail fileUri={photo.fileUri} size={80} />
-              </Touchable>
-            ))}
+          <View style={styles.content}>
+            <StoredPhotos photos={line.photos} />
           </View>
         </GroupedSection>
-      )}
-      {viewedIndex !== undefined && (
-        <PhotoViewer
-          photos={line.photos}
-          initialIndex={viewedIndex}
-          onClose={() => setViewedIndex(undefined)}
-        />
       )}
     </SheetScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { padding: SPACING.lg },
-  photos: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    padding: SPACING.lg,
-  },
+  content: { padding: SPACING.lg },
 });

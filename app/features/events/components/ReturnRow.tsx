@@ -6,6 +6,8 @@ import { AppText } from '@app/components/AppText';
 import { Chip } from '@app/components/Chip';
 import { CONDITION_STYLES } from '@app/components/conditionStyles';
 import { Icon } from '@app/components/Icon';
+import { StepperRow } from '@app/components/StepperRow';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useRuleAction } from '@app/hooks/useRuleAction';
 import { useServices } from '@app/services/ServicesContext';
@@ -21,7 +23,6 @@ import type { ReturnCondition } from '@data/schema';
 
 import type { LineDetails } from '../hooks/useLine';
 import { ConditionButton } from './ConditionButton';
-import { LineLayout } from './LineLayout';
 
 export function ReturnRow({
   eventId,
@@ -38,11 +39,11 @@ export function ReturnRow({
 
   if (line.qty === 0) {
     return (
-      <LineLayout name={name} item={item}>
+      <StepperRow name={name} picture={<ItemThumbnail item={item} />}>
         <AppText variant="caption" color="textSecondary">
           Not sent
         </AppText>
-      </LineLayout>
+      </StepperRow>
     );
   }
 
@@ -67,9 +68,9 @@ export function ReturnRow({
 
   return (
     <>
-      <LineLayout
+      <StepperRow
         name={name}
-        item={item}
+        picture={<ItemThumbnail item={item} />}
         touchableProps={{
           accessibilityHint: 'Opens counts, note and photos',
           onPress: () =>
@@ -104,7 +105,7 @@ export function ReturnRow({
             {caption}
           </AppText>
         )}
-      </LineLayout>
+      </StepperRow>
       {!isClosed && (
         <View style={styles.buttons}>
           {RETURN_CONDITIONS.map(condition => (

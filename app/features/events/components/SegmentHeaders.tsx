@@ -5,12 +5,9 @@ import { Notice } from '@app/components/Notice';
 import { SectionHeader } from '@app/components/SectionHeader';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { convertInstantToDate } from '@data/dates';
-import {
-  getCountedQty,
-  getEventTotals,
-  hasReturnCounts,
-} from '@data/events/counts';
-import { isOut, isUpcoming } from '@data/events/status';
+import { getCountedQty, getEventTotals } from '@data/events/counts';
+import { canReturnToLoading } from '@data/events/loading';
+import { isUpcoming } from '@data/events/status';
 import type { RentalEvent } from '@data/schema';
 
 import { useEventActions } from '../hooks/useEventActions';
@@ -69,14 +66,14 @@ export function LoadingHeader({ event }: { event: RentalEvent }): ReactElement {
       </>
     );
   }
-  const canReturnToLoading = isOut(event) && !hasReturnCounts(event);
+
   return (
     <>
       <Notice
         icon="lock-outline"
         message="Ticks are locked after delivery."
         action={
-          canReturnToLoading
+          canReturnToLoading(event)
             ? { label: 'Back to loading', onPress: actions.returnToLoading }
             : undefined
         }

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useLeaveWhenDeleted } from '@app/hooks/useLeaveWhenDeleted';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectEvent } from '@app/redux/selectors';
@@ -9,20 +9,13 @@ import { haveSameRows } from '../checklistRows';
 import { EventChecklist } from '../components/EventChecklist';
 
 export function EventDetailScreen({
-  navigation,
   route,
 }: ScreenProps<'EventDetail'>): ReactElement | null {
   const event = useAppSelector(
     state => selectEvent(state, route.params.eventId),
     haveSameRows,
   );
-  const isDeleted = event === undefined;
-
-  useFocusEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  });
+  useLeaveWhenDeleted(!event);
 
   return event ? <EventChecklist key={event.id} event={event} /> : null;
 }

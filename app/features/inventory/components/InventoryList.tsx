@@ -1,18 +1,17 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@app/components/EmptyState';
-import { FilterChips } from '@app/components/FilterChips';
 import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
 import { ScreenList } from '@app/components/ScreenList';
-import { SearchField } from '@app/components/SearchField';
-import { useItemFilter } from '@app/features/picker/hooks/useItemFilter';
 import { SIZES, SPACING } from '@app/theme/tokens';
 import type { Item } from '@data/schema';
 
+import { useItemFilter } from '../hooks/useItemFilter';
 import { ArchivedItemsLink, NeedsAttentionLink } from './InventoryLinks';
 import { CARD_MARGIN, ItemCard } from './ItemCard';
+import { ItemFilterBar } from './ItemFilterBar';
 import { ItemRow } from './ItemRow';
+import { NoMatchesState } from './NoMatchesState';
 
 const MIN_COLUMN_WIDTH = 170;
 
@@ -61,32 +60,11 @@ export function InventoryList({ isGrid }: { isGrid: boolean }): ReactElement {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={[styles.inset, styles.header]}>
-          <SearchField
-            label="Search inventory"
-            placeholder="Name, category, tag or note"
-            value={query}
-            onChangeText={filter.setQuery}
-          />
-          <FilterChips
-            label="Category"
-            options={filter.options}
-            value={filter.selectedValue}
-            onChange={filter.selectValue}
-          />
+          <ItemFilterBar filter={filter} />
           {query === '' && <NeedsAttentionLink />}
         </View>
       }
-      ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          title="No matching items"
-          message="Try another name, category, tag, location or note."
-          secondaryAction={{
-            label: 'Show all items',
-            onPress: filter.clearFilter,
-          }}
-        />
-      }
+      ListEmptyComponent={<NoMatchesState filter={filter} />}
       ListFooterComponent={
         <View style={styles.inset}>
           <ArchivedItemsLink />

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { FieldError } from '@app/components/FieldError';
 import { GroupedSection } from '@app/components/GroupedSection';
 import { PickerRow } from '@app/components/PickerRow';
+import { QuantityRow } from '@app/components/QuantityRow';
 import { TextField } from '@app/components/TextField';
-import { QuantityRow } from '@app/features/conditions/components/QuantityRow';
 import type { Editor } from '@app/hooks/useEditor';
 import { useAppSelector } from '@app/redux/hooks';
 import {

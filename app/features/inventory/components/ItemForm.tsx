@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
@@ -11,7 +10,6 @@ import { usePhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
 import { useEditor } from '@app/hooks/useEditor';
 import { useAppStore } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';
-import { SPACING } from '@app/theme/tokens';
 import { deleteItem } from '@data/items/removeItem';
 import { type ItemValues, saveItem } from '@data/items/saveItem';
 import type { Item, Photo } from '@data/schema';
@@ -90,6 +88,17 @@ export function ItemForm({
       title={TITLES[mode]}
       isSaveDisabled={photoDraft.isBusy}
       onSave={() => submitItem(() => navigation.goBack())}
+      footer={
+        isNew && (
+          <Button
+            variant="tinted"
+            icon="plus"
+            label="Save and add another"
+            isDisabled={photoDraft.isBusy}
+            onPress={() => submitItem(onAddAnother)}
+          />
+        )
+      }
     >
       <PhotoStrip canChooseCover draft={photoDraft} />
       <ItemDetailsSection itemId={itemId} editor={editor} autoFocus={isNew} />
@@ -102,16 +111,7 @@ export function ItemForm({
           message="Not saved. Check the messages above."
         />
       )}
-      {isNew ? (
-        <Button
-          variant="tinted"
-          icon="plus"
-          label="Save and add another"
-          isDisabled={photoDraft.isBusy}
-          onPress={() => submitItem(onAddAnother)}
-          style={styles.addAnother}
-        />
-      ) : (
+      {!isNew && (
         <DeleteItemSection
           itemId={itemId}
           itemName={source.values.name}
@@ -121,7 +121,3 @@ export function ItemForm({
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  addAnother: { marginTop: SPACING.lg },
-});

@@ -6,7 +6,7 @@ import { Chip } from '@app/components/Chip';
 import { Icon } from '@app/components/Icon';
 import { PhotoImage } from '@app/components/PhotoImage';
 import { Touchable } from '@app/components/Touchable';
-import { PhotoThumbnails } from '@app/features/conditions/components/PhotoThumbnails';
+import { PhotoThumbnails } from '@app/features/photos/components/PhotoThumbnails';
 import { PhotoViewer } from '@app/features/photos/components/PhotoViewer';
 import { useAddItemPhotos } from '@app/features/photos/hooks/useAddItemPhotos';
 import { useFormatter } from '@app/hooks/useFormatter';

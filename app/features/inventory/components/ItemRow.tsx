@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@app/components/AppText';
 import { GroupedRow } from '@app/components/GroupedRow';
-import { Thumbnail } from '@app/components/Thumbnail';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import { ConditionFlags } from '@app/features/conditions/components/ConditionFlags';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
@@ -35,7 +35,7 @@ export function ItemRow({ item, trailing }: ItemRowProps): ReactElement {
     <GroupedRow
       isProminent
       title={item.name}
-      leading={<Thumbnail fileUri={item.photos[0]?.fileUri} />}
+      leading={<ItemThumbnail item={item} />}
       value={isQtyInline ? undefined : qtyText}
       trailing={trailing}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}

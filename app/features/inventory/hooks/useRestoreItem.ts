@@ -4,10 +4,16 @@ import { restoreItem } from '@data/items/removeItem';
 import type { Item } from '@data/schema';
 
 export function useRestoreItem(): (item: Item) => Promise<void> {
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const showToast = useToast();
   return async item => {
-    if (await runRule(restoreItem, item.id, `Can’t restore “${item.name}”`)) {
+    if (
+      await applyRuleAction(
+        restoreItem,
+        item.id,
+        `Can’t restore “${item.name}”`,
+      )
+    ) {
       showToast({ message: `“${item.name}” is back in your inventory` });
     }
   };

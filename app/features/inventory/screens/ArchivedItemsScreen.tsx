@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
-import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { GroupedList } from '@app/components/GroupedList';
 import { Screen } from '@app/components/Screen';
-import { ScreenList } from '@app/components/ScreenList';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { useAppSelector } from '@app/redux/hooks';
 import { SPACING } from '@app/theme/tokens';
@@ -19,37 +18,28 @@ export function ArchivedItemsScreen(): ReactElement {
   const items = useAppSelector(selectArchivedItems);
   const restoreItem = useRestoreItem();
 
-  function renderRow({
-    item,
-    index,
-  }: {
-    item: Item;
-    index: number;
-  }): ReactElement {
+  function renderRow(item: Item): ReactElement {
     return (
-      <GroupedCell {...getCellPosition(index, items.length)}>
-        <ItemRow
-          item={item}
-          trailing={
-            <Button
-              variant="text"
-              label="Restore"
-              accessibilityLabel={`Restore ${item.name}`}
-              onPress={() => restoreItem(item)}
-            />
-          }
-        />
-      </GroupedCell>
+      <ItemRow
+        item={item}
+        trailing={
+          <Button
+            variant="text"
+            label="Restore"
+            accessibilityLabel={`Restore ${item.name}`}
+            onPress={() => restoreItem(item)}
+          />
+        }
+      />
     );
   }
 
   return (
     <Screen title="Archived">
       {items.length > 0 ? (
-        <ScreenList
-          data={items}
-          renderItem={renderRow}
-          keyExtractor={item => item.id}
+        <GroupedList
+          rows={items}
+          renderRow={renderRow}
           contentContainerStyle={styles.content}
         />
       ) : (

@@ -17,7 +17,7 @@ import { selectActiveItems } from '../selectors';
 export function InventoryScreen({
   navigation,
 }: ScreenProps<'Inventory'>): ReactElement {
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const hasItems = useAppSelector(state => selectActiveItems(state).length > 0);
   const isGrid = useAppSelector(
     state => selectSettings(state).inventoryLayout === 'grid',
@@ -28,7 +28,7 @@ export function InventoryScreen({
   }
 
   function toggleLayout(): void {
-    runRule(
+    applyRuleAction(
       updateSettings,
       { inventoryLayout: isGrid ? 'list' : 'grid' },
       'Layout not changed',

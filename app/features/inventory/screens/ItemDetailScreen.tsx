@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { HeaderButton } from '@app/components/HeaderButton';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
 import { useActionMenu } from '@app/hooks/useActionMenu';
+import { useLeaveWhenDeleted } from '@app/hooks/useLeaveWhenDeleted';
 import { useRuleAction } from '@app/hooks/useRuleAction';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
@@ -22,17 +22,11 @@ export function ItemDetailScreen({
   const { itemId } = route.params;
   const item = useAppSelector(state => selectItem(state, itemId));
   const showMenu = useActionMenu();
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const restoreItem = useRestoreItem();
-  const isDeleted = item === undefined;
+  useLeaveWhenDeleted(!item);
 
-  useFocusEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  });
-
-  if (isDeleted) {
+  if (!item) {
     return null;
   }
 
@@ -53,7 +47,7 @@ export function ItemDetailScreen({
           : {
               label: 'Archive',
               onSelect: () =>
-                runRule(
+                applyRuleAction(
                   archiveItem,
                   itemId,
                   `Can’t archive “${menuItem.name}”`,

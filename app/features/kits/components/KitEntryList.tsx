@@ -5,16 +5,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { AppText } from '@app/components/AppText';
 import { EmptyState } from '@app/components/EmptyState';
 import { FieldError } from '@app/components/FieldError';
-import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
-import { ScreenList } from '@app/components/ScreenList';
+import { GroupedList } from '@app/components/GroupedList';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import { StatusText } from '@app/components/StatusText';
+import { EmptyInventoryState } from '@app/features/inventory/components/EmptyInventoryState';
+import { ItemFilterBar } from '@app/features/inventory/components/ItemFilterBar';
+import { NoMatchesState } from '@app/features/inventory/components/NoMatchesState';
+import { useItemFilter } from '@app/features/inventory/hooks/useItemFilter';
 import { selectActiveItems } from '@app/features/inventory/selectors';
-import { EmptyInventoryState } from '@app/features/picker/components/EmptyInventoryState';
-import { ItemFilterBar } from '@app/features/picker/components/ItemFilterBar';
-import { NoMatchesState } from '@app/features/picker/components/NoMatchesState';
 import { SelectableItemRow } from '@app/features/picker/components/SelectableItemRow';
-import { useItemFilter } from '@app/features/picker/hooks/useItemFilter';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectItemsById } from '@app/redux/selectors';
@@ -94,28 +93,25 @@ export function KitEntryList({
   }
 
   return (
-    <ScreenList
+    <GroupedList
       ref={listRef}
-      data={items}
-      keyExtractor={item => item.id}
-      renderItem={({ item, index }) => (
-        <GroupedCell {...getCellPosition(index, items.length)}>
-          <SelectableItemRow
-            item={item}
-            qty={qtyByItemId.get(item.id)}
-            isDimmed={item.archived}
-            onChange={qty => onChange(setEntryQty(entries, item.id, qty))}
-          >
-            {item.archived ? (
-              <StatusText tone="warning" text="Archived, so events skip it" />
-            ) : (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-              >{`${formatNumber(item.totalQty)} owned`}</AppText>
-            )}
-          </SelectableItemRow>
-        </GroupedCell>
+      rows={items}
+      renderRow={item => (
+        <SelectableItemRow
+          item={item}
+          qty={qtyByItemId.get(item.id)}
+          isDimmed={item.archived}
+          onChange={qty => onChange(setEntryQty(entries, item.id, qty))}
+        >
+          {item.archived ? (
+            <StatusText tone="warning" text="Archived, so events skip it" />
+          ) : (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+            >{`${formatNumber(item.totalQty)} owned`}</AppText>
+          )}
+        </SelectableItemRow>
       )}
       ListHeaderComponent={
         <>

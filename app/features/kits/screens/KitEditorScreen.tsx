@@ -4,10 +4,10 @@ import { ActionRow } from '@app/components/ActionRow';
 import { GroupedSection } from '@app/components/GroupedSection';
 import { HeaderButton } from '@app/components/HeaderButton';
 import { MissingRecordScreen } from '@app/components/MissingRecordScreen';
-import { Notice } from '@app/components/Notice';
 import { Screen } from '@app/components/Screen';
 import { TextField } from '@app/components/TextField';
 import { useToast } from '@app/components/ToastProvider';
+import { SkippedItemsNotice } from '@app/features/events/components/SkippedItemsNotice';
 import { useEditor } from '@app/hooks/useEditor';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppStore } from '@app/redux/hooks';
@@ -93,13 +93,7 @@ export function KitEditorScreen({
                 onChangeText={name => editor.setValues({ name })}
               />
             </GroupedSection>
-            {plan && plan.skippedNames.length > 0 && (
-              <Notice
-                tone="warning"
-                icon="alert"
-                message={`Skipped because archived or deleted: ${plan.skippedNames.join(', ')}.`}
-              />
-            )}
+            {plan && <SkippedItemsNotice names={plan.skippedNames} />}
           </>
         }
         footer={

@@ -2,11 +2,10 @@ import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
-import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { GroupedList } from '@app/components/GroupedList';
 import { GroupedRow } from '@app/components/GroupedRow';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
-import { ScreenList } from '@app/components/ScreenList';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
@@ -36,21 +35,18 @@ export function KitsScreen({ navigation }: ScreenProps<'Kits'>): ReactElement {
       }
     >
       {kits.length > 0 ? (
-        <ScreenList
-          data={kits}
-          keyExtractor={kit => kit.id}
+        <GroupedList
+          rows={kits}
           contentContainerStyle={styles.list}
-          renderItem={({ item: kit, index }) => (
-            <GroupedCell {...getCellPosition(index, kits.length)}>
-              <GroupedRow
-                isProminent
-                title={kit.name}
-                leading={<KitTile />}
-                onPress={() => openEditor(kit.id)}
-              >
-                <KitCaption kit={kit} />
-              </GroupedRow>
-            </GroupedCell>
+          renderRow={kit => (
+            <GroupedRow
+              isProminent
+              title={kit.name}
+              leading={<KitTile />}
+              onPress={() => openEditor(kit.id)}
+            >
+              <KitCaption kit={kit} />
+            </GroupedRow>
           )}
         />
       ) : (

@@ -20,11 +20,15 @@ interface AddItemPhotos {
 /** Adds photos to a stored item and saves each one, without an editor. */
 export function useAddItemPhotos(item: Item): AddItemPhotos {
   const showMenu = useActionMenu();
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const importer = usePhotoImporter({
     maxCount: LIMITS.photosPerOwner - item.photos.length,
     onImport: photo =>
-      runRule(addItemPhoto, { itemId: item.id, photo }, 'Photo not added'),
+      applyRuleAction(
+        addItemPhoto,
+        { itemId: item.id, photo },
+        'Photo not added',
+      ),
   });
 
   return {

@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
-import { getCellPosition, GroupedCell } from '@app/components/GroupedCell';
+import { GroupedList } from '@app/components/GroupedList';
 import { GroupLabel } from '@app/components/GroupLabel';
-import { ScreenList } from '@app/components/ScreenList';
+import { ItemFilterBar } from '@app/features/inventory/components/ItemFilterBar';
+import { NoMatchesState } from '@app/features/inventory/components/NoMatchesState';
+import { useItemFilter } from '@app/features/inventory/hooks/useItemFilter';
 import { selectKitSearchEntries } from '@app/features/kits/selectors';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
@@ -14,9 +16,6 @@ import type { Item, Kit } from '@data/schema';
 import { searchEntries } from '@data/search';
 
 import type { EventSelection } from '../hooks/useEventSelection';
-import { useItemFilter } from '../hooks/useItemFilter';
-import { ItemFilterBar } from './ItemFilterBar';
-import { NoMatchesState } from './NoMatchesState';
 import { PickerItemRow } from './PickerItemRow';
 import { PickerKitRow } from './PickerKitRow';
 
@@ -41,19 +40,16 @@ export function PickerList({
     : filter.items;
 
   return (
-    <ScreenList
-      data={records}
-      keyExtractor={record => record.id}
+    <GroupedList
+      rows={records}
       getItemType={record => (isKit(record) ? 'kit' : 'item')}
-      renderItem={({ item: record, index }) => (
-        <GroupedCell {...getCellPosition(index, records.length)}>
-          {isKit(record) ? (
-            <PickerKitRow kit={record} selection={selection} />
-          ) : (
-            <PickerItemRow item={record} selection={selection} />
-          )}
-        </GroupedCell>
-      )}
+      renderRow={record =>
+        isKit(record) ? (
+          <PickerKitRow kit={record} selection={selection} />
+        ) : (
+          <PickerItemRow item={record} selection={selection} />
+        )
+      }
       ListHeaderComponent={
         <>
           <View style={styles.filter}>

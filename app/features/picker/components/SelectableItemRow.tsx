@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { QuantityStepper } from '@app/components/QuantityStepper';
-import { Thumbnail } from '@app/components/Thumbnail';
+import { ItemThumbnail } from '@app/components/Thumbnail';
 import type { Item } from '@data/schema';
 
 import { CheckboxRow } from './CheckboxRow';
@@ -28,11 +28,11 @@ export function SelectableItemRow({
   return (
     <CheckboxRow
       title={item.name}
-      picture={<Thumbnail fileUri={item.photos[0]?.fileUri} />}
+      picture={<ItemThumbnail item={item} />}
       isChecked={isSelected}
       isDimmed={isDimmed}
       onToggle={() => onChange(isSelected ? undefined : 1)}
-      trailing={
+      stepper={
         isSelected &&
         !isOnlyUnit && (
           <QuantityStepper

@@ -6,13 +6,13 @@ import { IconButton } from '@app/components/IconButton';
 import { MissingRecordScreen } from '@app/components/MissingRecordScreen';
 import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
+import { EmptyInventoryState } from '@app/features/inventory/components/EmptyInventoryState';
 import { selectActiveItems } from '@app/features/inventory/selectors';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectEvent } from '@app/redux/selectors';
 import type { RentalEvent } from '@data/schema';
 
-import { EmptyInventoryState } from '../components/EmptyInventoryState';
 import { PickerList } from '../components/PickerList';
 import { SelectionSheet } from '../components/SelectionSheet';
 import { useEventSelection } from '../hooks/useEventSelection';

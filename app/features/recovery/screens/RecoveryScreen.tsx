@@ -4,8 +4,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@app/components/AppText';
 import { Button } from '@app/components/Button';
+import { ProgressState } from '@app/components/ProgressState';
 import { BackupFailure } from '@app/features/backup/components/BackupFailure';
-import { BackupProgressView } from '@app/features/backup/components/BackupProgressView';
 import { ImportPreview } from '@app/features/backup/components/ImportPreview';
 import { useBackupImport } from '@app/features/backup/hooks/useBackupImport';
 import type { ConfirmationOptions } from '@app/services/types';
@@ -34,7 +34,7 @@ export function RecoveryScreen(): ReactElement {
             onSelectBackup={selectBackup}
           />
         )}
-        {'progress' in step && <BackupProgressView {...step.progress} />}
+        {'progress' in step && <ProgressState {...step.progress} />}
         {step.name === 'failed' && (
           <BackupFailure
             failure={step.failure}

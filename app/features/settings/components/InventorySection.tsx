@@ -15,7 +15,7 @@ import { updateSettings } from '@data/settings';
 
 export function InventorySection(): ReactElement {
   const navigation = useNavigation();
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const { formatCount, formatNumber } = useFormatter();
   const { turnaroundDays } = useAppSelector(selectSettings);
   const categoryCount = useAppSelector(selectCategories).length;
@@ -52,7 +52,7 @@ export function InventorySection(): ReactElement {
         options={turnaroundOptions}
         value={String(turnaroundDays)}
         onChange={value =>
-          runRule(
+          applyRuleAction(
             updateSettings,
             { turnaroundDays: Number(value) },
             'Not saved',

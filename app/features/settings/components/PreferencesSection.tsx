@@ -18,7 +18,7 @@ const PHOTO_QUALITY_OPTIONS: SelectionOption<Settings['photoQuality']>[] = [
 ];
 
 export function PreferencesSection(): ReactElement {
-  const runRule = useRuleAction();
+  const applyRuleAction = useRuleAction();
   const { currencyCode, photoQuality } = useAppSelector(selectSettings);
   const deviceCurrencyCode = useAppSelector(state => state.device.currencyCode);
 
@@ -33,7 +33,7 @@ export function PreferencesSection(): ReactElement {
         options={createCurrencyOptions(deviceCurrencyCode, currencyCode)}
         value={currencyCode ?? DEVICE_CURRENCY}
         onChange={code =>
-          runRule(
+          applyRuleAction(
             updateSettings,
             { currencyCode: code === DEVICE_CURRENCY ? undefined : code },
             'Not saved',
@@ -46,7 +46,11 @@ export function PreferencesSection(): ReactElement {
         options={PHOTO_QUALITY_OPTIONS}
         value={photoQuality}
         onChange={quality =>
-          runRule(updateSettings, { photoQuality: quality }, 'Not saved')
+          applyRuleAction(
+            updateSettings,
+            { photoQuality: quality },
+            'Not saved',
+          )
         }
       />
     </GroupedSection>

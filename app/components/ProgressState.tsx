@@ -1,18 +1,24 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@app/components/AppText';
-import { ProgressBar } from '@app/components/ProgressBar';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { SPACING } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
 
-import type { BackupProgress } from '../progress';
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
 
-export function BackupProgressView({
+interface ProgressStateProps {
+  label: string;
+  /** 0..1 */
+  fraction: number;
+}
+
+/** Fills a screen while long work runs. */
+export function ProgressState({
   label,
   fraction,
-}: BackupProgress): ReactElement {
+}: ProgressStateProps): ReactElement {
   const palette = usePalette();
   useAnnouncement(label);
   return (

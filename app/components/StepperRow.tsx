@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '@app/components/AppText';
-import { Thumbnail } from '@app/components/Thumbnail';
-import { Touchable, type TouchableProps } from '@app/components/Touchable';
 import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import { SPACING } from '@app/theme/tokens';
-import type { Item } from '@data/schema';
 
-interface LineLayoutProps {
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface StepperRowProps {
   name: string;
-  item: Item | undefined;
+  /** A `Thumbnail` or an `IconTile`. */
+  picture: ReactNode;
+  /** Greys the row out. */
+  isDimmed?: boolean;
   /** The captions below the name. */
   children: ReactNode;
   leading?: ReactNode;
@@ -22,17 +24,21 @@ interface LineLayoutProps {
   touchableProps?: TouchableProps;
 }
 
-/** The thumbnail, name and stepper that the rows of all three segments share. */
-export function LineLayout({
+/** Below this width a tick, a picture and a stepper leave no room for one word. */
+const MINIMUM_INLINE_WIDTH = 375;
+
+/** The row of a checklist or picker: a picture, a name and an optional stepper. */
+export function StepperRow({
   name,
-  item,
+  picture,
+  isDimmed = false,
   children,
   leading,
   accessory,
   stepper,
   touchableProps,
-}: LineLayoutProps): ReactElement {
-  const isNarrow = useIsNarrowLayout();
+}: StepperRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout(MINIMUM_INLINE_WIDTH);
   const Container = touchableProps ? Touchable : View;
 
   return (
@@ -42,9 +48,13 @@ export function LineLayout({
         style={[styles.content, !isNarrow && styles.expanding]}
       >
         {leading}
-        <Thumbnail fileUri={item?.photos[0]?.fileUri} />
+        <View style={isDimmed && styles.dimmed}>{picture}</View>
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={4}>
+          <AppText
+            variant="rowTitle"
+            color={isDimmed ? 'textSecondary' : 'textPrimary'}
+            numberOfLines={4}
+          >
             {name}
           </AppText>
           {children}
@@ -70,6 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   expanding: { flex: 1 },
+  dimmed: { opacity: 0.45, filter: 'grayscale(1)' },
   text: { flex: 1, gap: 1 },
   stepper: { marginLeft: -SPACING.sm, marginRight: 10 },
   stackedStepper: {

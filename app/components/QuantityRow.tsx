@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { FieldError } from '@app/components/FieldError';
-import { GroupedRow } from '@app/components/GroupedRow';
-import { QuantityStepper } from '@app/components/QuantityStepper';
+import { FieldError } from './FieldError';
+import { GroupedRow } from './GroupedRow';
+import { QuantityStepper } from './QuantityStepper';
 
 interface QuantityRowProps {
   label: string;

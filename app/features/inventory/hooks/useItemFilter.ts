@@ -1,10 +1,11 @@
 import { useDeferredValue, useState } from 'react';
 
 import type { SelectionOption } from '@app/components/selection';
-import { useItemSearch } from '@app/features/inventory/hooks/useItemSearch';
-import { selectUsedCategories } from '@app/features/inventory/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 import type { Item } from '@data/schema';
+import { searchEntries } from '@data/search';
+
+import { selectItemSearchEntries, selectUsedCategories } from '../selectors';
 
 // A record id cannot contain a colon, so neither value collides with a category id.
 const ALL_VALUE = ':all';
@@ -29,7 +30,11 @@ export function useItemFilter(customLabel?: string): ItemFilter {
   const [value, selectValue] = useState(ALL_VALUE);
   const categoryId = categories.find(({ id }) => id === value)?.id;
   const isCustomSelected = value === CUSTOM_VALUE;
-  const items = useItemSearch(useDeferredValue(query), categoryId);
+  const entries = useAppSelector(selectItemSearchEntries);
+  const matchingItems = searchEntries(entries, useDeferredValue(query));
+  const items = categoryId
+    ? matchingItems.filter(item => item.categoryId === categoryId)
+    : matchingItems;
 
   return {
     query,

@@ -16,6 +16,7 @@ export function ItemFilterBar({
     <View style={styles.bar}>
       <SearchField
         label="Search inventory"
+        placeholder="Name, category, tag or note"
         value={filter.query}
         onChangeText={filter.setQuery}
       />

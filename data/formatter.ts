@@ -77,13 +77,18 @@ export function createFormatter({
       const format = isCurrentYear(startDate) ? weekdayDayFormat : fullFormat;
       return format.format(convertDateToUtc(startDate));
     }
-    if (startDate.slice(0, 7) !== endDate.slice(0, 7)) {
+    // Hermes has no `formatRange`, and on iOS finds no day part in some languages.
+    const parts = getDateFormat(startDate).formatToParts(
+      convertDateToUtc(startDate),
+    );
+    const hasDayPart = parts.some(
+      ({ type, value }) => type === 'day' && /^\d+$/.test(value),
+    );
+    if (!hasDayPart || startDate.slice(0, 7) !== endDate.slice(0, 7)) {
       return `${formatDate(startDate)} – ${formatDate(endDate)}`;
     }
-    // Hermes has no `formatRange`.
-    const endDay = numberFormat.format(getDayOfMonth(endDate));
-    return getDateFormat(startDate)
-      .formatToParts(convertDateToUtc(startDate))
+    const endDay = getDayOfMonth(endDate);
+    return parts
       .map(({ type, value }) => (type === 'day' ? `${value}–${endDay}` : value))
       .join('');
   }

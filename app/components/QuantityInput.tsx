@@ -1,5 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 
 import { COMPACT_FONT_SCALE } from '@app/theme/tokens';
 
@@ -38,6 +43,18 @@ export function QuantityInput({
     }
   });
   useEffect(() => () => commitText(), []);
+
+  // Android's back button hides the keyboard without a blur event.
+  const endEditing = useEffectEvent(onBlur);
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      endEditing(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function handleChangeText(newText: string): void {
     if (QUANTITY_PATTERN.test(newText)) {

@@ -70,7 +70,8 @@ export function QuantityStepper({
         />
       ) : (
         <Touchable
-          role="slider"
+          // Any `role` would override this one, and iOS has no trait for "slider".
+          role={undefined}
           accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={min}

@@ -15,7 +15,14 @@ const END_PADDING = 72;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 function ListScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={SPACING.xxl} {...props} />;
+  // The default mode scrolls a short list under an iOS large title when the keyboard closes.
+  return (
+    <KeyboardAwareScrollView
+      mode="layout"
+      bottomOffset={SPACING.xxl}
+      {...props}
+    />
+  );
 }
 
 /** A virtualized list with the page's margins. Rows are recycled, so they keep no state. */

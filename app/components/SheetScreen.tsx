@@ -1,10 +1,14 @@
+import { type ReactElement, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '@app/hooks/useScrollToFocusedInput';
 import { useServices } from '@app/services/ServicesContext';
 import { SIZES, SPACING } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
@@ -39,6 +43,9 @@ export function SheetScreen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useServices().components;
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  useScrollToFocusedInput(scrollRef, contentRef);
 
   function closeSheet(): void {
     if (navigation.isFocused()) {
@@ -67,6 +74,7 @@ export function SheetScreen({
           onClose={closeSheet}
         >
           <BottomSheetScrollView
+            ref={scrollRef}
             stickyHeaderIndices={[0]}
             keyboardShouldPersistTaps="handled"
           >
@@ -105,6 +113,8 @@ export function SheetScreen({
               <WriteFailureNotice />
             </View>
             <View
+              ref={contentRef}
+              collapsable={false}
               style={[
                 styles.content,
                 { paddingBottom: insets.bottom + SPACING.xl },

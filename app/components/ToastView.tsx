@@ -1,6 +1,7 @@
 import { type ReactElement, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { RADII, SIZES, SPACING } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
@@ -25,8 +26,9 @@ export function ToastView({
   const { message, action } = toast;
 
   return (
-    <View
+    <KeyboardStickyView
       role="status"
+      offset={{ opened: bottomInset }}
       style={[
         styles.toast,
         {
@@ -51,7 +53,7 @@ export function ToastView({
           </AppText>
         </Touchable>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -1,3 +1,4 @@
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,9 +23,12 @@ export function useActionMenu(): (menu: ActionMenu) => void {
   const palette = usePalette();
   const themeName = useThemeName();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   return menu => {
     const actions = menu.actions.filter(action => action !== false);
+    // The Android sheet would open behind the keyboard.
+    Keyboard.dismiss();
     showActionSheetWithOptions(
       {
         title: menu.title,
@@ -39,6 +43,7 @@ export function useActionMenu(): (menu: ActionMenu) => void {
         textStyle: { ...TYPOGRAPHY.body, color: palette.textPrimary },
         titleTextStyle: { ...TYPOGRAPHY.label, color: palette.textSecondary },
         containerStyle: {
+          maxHeight: height - insets.top - SPACING.xl,
           backgroundColor: palette.surface,
           borderTopLeftRadius: RADII.sheet,
           borderTopRightRadius: RADII.sheet,

@@ -1,3 +1,4 @@
+import { Platform, useWindowDimensions } from 'react-native';
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
@@ -15,6 +16,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
+const LABEL_LINE_HEIGHT = 14;
 
 function createTabOptions(
   title: string,
@@ -37,6 +39,13 @@ function createTabOptions(
 export function TabNavigator(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // Only Android scales tab labels with the system text size.
+  const labelGrowth =
+    Platform.OS === 'android'
+      ? LABEL_LINE_HEIGHT * Math.max(0, fontScale - 1)
+      : 0;
+
   return (
     <Tab.Navigator
       screenOptions={{
@@ -45,11 +54,11 @@ export function TabNavigator(): ReactElement {
         tabBarLabelStyle: {
           fontFamily: FONTS.medium,
           fontSize: 11,
-          lineHeight: 14,
+          lineHeight: LABEL_LINE_HEIGHT,
         },
         tabBarStyle: {
           backgroundColor: palette.surface,
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: TAB_BAR_HEIGHT + labelGrowth + insets.bottom,
         },
       }}
     >

@@ -55,6 +55,12 @@ export function createTabRootOptions({
   const titleStyle = { color: theme.colors.text, fontFamily: FONTS.bold };
   return Platform.OS === 'ios'
     ? {
+        // Before iOS 26 the collapsed header has no background of its own; from
+        // iOS 26 a background hides the large title.
+        headerStyle:
+          parseInt(String(Platform.Version), 10) < 26
+            ? { backgroundColor: theme.colors.card }
+            : undefined,
         headerLargeTitleEnabled: true,
         headerLargeTitleShadowVisible: false,
         headerLargeTitleStyle: titleStyle,

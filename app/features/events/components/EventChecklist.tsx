@@ -104,6 +104,8 @@ export function EventChecklist({
         renderItem={renderChecklistRow}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
+        // The first tap ends typing, so a button never acts on an uncommitted count.
+        keyboardShouldPersistTaps="never"
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > PINNED_PROGRESS_OFFSET)
         }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
@@ -22,6 +22,10 @@ const STATUS_ACTIONS: Partial<
 // The button changes its action in place, so a double tap would take two steps.
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
+function waitForDoubleTapInterval(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+}
+
 interface StatusButtonProps {
   event: RentalEvent;
   variant: 'filled' | 'tinted' | 'text';
@@ -39,22 +43,21 @@ export function StatusButton({
     return null;
   }
 
-  const runAction = (): Promise<void> =>
-    runTask(() =>
-      Promise.all([
-        actions[action.name](),
-        new Promise<void>(resolve =>
-          setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS),
-        ),
-      ]),
-    );
+  function runAction(name: EventActionName): void {
+    // A typed count is committed when its field loses focus.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+      return;
+    }
+    runTask(() => Promise.all([actions[name](), waitForDoubleTapInterval()]));
+  }
 
   return (
     <Button
       label={action.label}
       variant={variant}
       isDisabled={isRunning}
-      onPress={runAction}
+      onPress={() => runAction(action.name)}
       style={styles.undimmed}
     />
   );

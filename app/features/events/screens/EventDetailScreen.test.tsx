@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -194,6 +195,30 @@ describe('Loading', () => {
     );
 
     expect(await readStoredEvents(services)).toMatchObject([{ status: 'out' }]);
+  });
+
+  test('Mark delivered only closes the keyboard while a count is being typed', async () => {
+    const services = await renderEvent('loading', [buildDeliveredLine(chair)]);
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    await press('Mark delivered');
+
+    expect(await readStoredEvents(services)).toMatchObject([
+      { status: 'loading' },
+    ]);
+  });
+
+  test('a screen reader can adjust the loaded count', async () => {
+    await renderEvent('loading', lines);
+    const stepper = screen.getByRole('adjustable', {
+      name: 'Gold chair loaded',
+    });
+    await performAction(() =>
+      fireEvent(stepper, 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+      }),
+    );
+
+    expect(screen.getByText('1/320')).toBeVisible();
   });
 
   test('Back to loading restores the planned quantities', async () => {

@@ -20,6 +20,18 @@ export async function removePhotoFiles(
   }
 }
 
+/** A failed copy can leave a partial file, which must not pass for a stored photo. */
+async function copyAtomically(
+  files: FileService,
+  draftPath: string,
+  photoPath: string,
+): Promise<void> {
+  const stagingPath = `${draftPath}.copy`;
+  await files.remove(stagingPath);
+  await files.copy(draftPath, stagingPath);
+  await files.move(stagingPath, photoPath);
+}
+
 /** Copies all drafts or none. Skips a file that is already stored. */
 export async function copyDraftPhotos(
   files: FileService,
@@ -43,9 +55,8 @@ export async function copyDraftPhotos(
           'A new photo is no longer available. Remove it and add it again.',
         );
       }
-      // Listed before the copy, which can fail and leave a partial file.
+      await copyAtomically(files, draftPath, photoPath);
       copiedFileNames.push(fileName);
-      await files.copy(draftPath, photoPath);
     }
     return { isCopied: true, copiedFileNames };
   } catch {

@@ -8,7 +8,7 @@ import {
 
 import { checkIntegrity } from '../integrity';
 import { BackupError } from './backupError';
-import { parseBackup, serializeBackup } from './backupJson';
+import { measureBackupJson, parseBackup, serializeBackup } from './backupJson';
 
 const VALID_JSON = serializeBackup({
   exportedAt: NOW,
@@ -41,6 +41,20 @@ async function expectValidBackupOrNamedError(json) {
     expect(await parseBackup(serializeBackup(result))).toEqual(result);
   }
 }
+
+test.each([
+  ['every record type', COMPLETE_RECORDS],
+  ['empty collections', buildRecords()],
+])(
+  'measures the exact byte count of a backup with %s',
+  async (_name, records) => {
+    const backup = { exportedAt: NOW, records };
+
+    expect(await measureBackupJson(backup)).toBe(
+      Buffer.byteLength(serializeBackup(backup)),
+    );
+  },
+);
 
 test('parses what it serializes', async () => {
   expect(await parseBackup(VALID_JSON)).toEqual({

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { FORMAT_VERSION, migrateRecords } from '../migrations';
+import { countUtf8Bytes } from '../recordLimits';
 import type { BusinessRecords } from '../records';
+import { assertJsonSize } from './archiveLayout';
 import { BackupError } from './backupError';
 import { validateRecords, type ValidationListener } from './validateRecords';
 
@@ -28,6 +30,38 @@ export function serializeBackup({ exportedAt, records }: Backup): string {
     exportedAt,
     records,
   });
+}
+
+/**
+ * Resolves to the byte count of `serializeBackup(backup)`, or rejects past the
+ * limit. It counts record by record: an oversized string could exhaust memory.
+ */
+export async function measureBackupJson(
+  backup: Backup,
+  onProgress?: ValidationListener,
+): Promise<number> {
+  const { settings, ...collections } = backup.records;
+  const emptyCollections = Object.fromEntries(
+    Object.keys(collections).map(name => [name, {}]),
+  );
+  let byteCount = countUtf8Bytes(
+    serializeBackup({
+      ...backup,
+      records: { ...backup.records, ...emptyCollections },
+    }),
+  );
+  const entries = Object.values(collections).flatMap(collection =>
+    Object.entries(collection).map(([id, record], index) => ({
+      prefix: `${index > 0 ? ',' : ''}"${id}":`,
+      record,
+    })),
+  );
+  for (const [index, { prefix, record }] of entries.entries()) {
+    byteCount += countUtf8Bytes(prefix + JSON.stringify(record));
+    assertJsonSize(byteCount);
+    await onProgress?.((index + 1) / entries.length);
+  }
+  return byteCount;
 }
 
 function parseJson(json: string): unknown {

@@ -1,3 +1,6 @@
+import { exportBackup } from '@app/features/backup/exportBackup';
+import { createAppStore } from '@app/redux/createAppStore';
+import { recordsReplaced } from '@app/redux/recordsSlice';
 import { applyRule } from '@app/redux/thunks';
 import { saveReturnEntry } from '@data/events/returns';
 import { saveItem } from '@data/items/saveItem';
@@ -13,6 +16,7 @@ import {
   getDefaultCategoryId,
 } from '@test/builders';
 import { buildEventScenario, LINE_INPUT } from '@test/eventScenario';
+import { createFakeServices } from '@test/fakes/createFakeServices';
 import {
   launchSeededStore,
   readStoredRecords,
@@ -151,4 +155,22 @@ describe('the size limit of an event', () => {
       storedEvents: [],
     });
   });
+});
+
+test('an export of more JSON than one string can hold names the limit and writes no file', async () => {
+  const item = buildItem();
+  // The events share their lines, so 1.2 GB of JSON takes little memory.
+  const lines = Array.from({ length: 300 }, () =>
+    buildLine(item, { returnNote: 'x'.repeat(2_000) }),
+  );
+  const events = Array.from({ length: 1_800 }, () => buildEvent({ lines }));
+  const services = createFakeServices();
+  const store = createAppStore(services);
+  store.dispatch(recordsReplaced(buildRecords({ items: [item], events })));
+
+  await expect(store.dispatch(exportBackup(() => {}))).rejects.toMatchObject({
+    code: 'overLimit',
+    detail: expect.stringContaining('250 MB'),
+  });
+  expect(services.files.listPaths()).toEqual([]);
 });

@@ -12,16 +12,14 @@ import type {
   SharedFile,
 } from '@app/services/types';
 import {
-  assertJsonSize,
   BACKUP_JSON_NAME,
   parseArchiveLayout,
 } from '@data/backup/archiveLayout';
 import { BackupError } from '@data/backup/backupError';
-import { serializeBackup } from '@data/backup/backupJson';
+import { measureBackupJson, serializeBackup } from '@data/backup/backupJson';
 import { countRecords, type RecordCounts } from '@data/backup/recordCounts';
 import { validateRecords } from '@data/backup/validateRecords';
 import { listPhotoFileNames } from '@data/photoReferences';
-import { countUtf8Bytes } from '@data/recordLimits';
 import type { BusinessRecords } from '@data/records';
 
 import { assertFreeSpace, sumSizes } from './diskSpace';
@@ -90,15 +88,18 @@ export function exportBackup(
       const archivePath = `${directory}/Bunting-backup-${selectToday(state)}.zip`;
 
       // Import runs the same checks, so it accepts every exported backup.
+      const jsonSize = await measureBackupJson(
+        { exportedAt, records },
+        createYieldingListener(
+          startProgressStep(onProgress, 'Checking your records…', [0, 0.05]),
+        ),
+      );
       await validateRecords(
         records,
         createYieldingListener(
-          startProgressStep(onProgress, 'Checking your records…', [0, 0.2]),
+          startProgressStep(onProgress, 'Checking your records…', [0.05, 0.2]),
         ),
       );
-      const json = serializeBackup({ exportedAt, records });
-      const jsonSize = countUtf8Bytes(json);
-      assertJsonSize(jsonSize);
 
       const { photoFiles, sourcePaths } = await listPhotoSources(
         files,
@@ -120,7 +121,11 @@ export function exportBackup(
         'Writing the backup…',
         [0.2, 0.95],
       );
-      await files.write(jsonPath, json, 'utf8');
+      await files.write(
+        jsonPath,
+        serializeBackup({ exportedAt, records }),
+        'utf8',
+      );
       await archive.createArchive(
         [...sourcePaths, jsonPath],
         archivePath,

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+
+import { useGoBack } from '@app/hooks/useGoBack';
 
 import { HeaderButton } from './HeaderButton';
 import { Screen, type ScreenLayoutProps } from './Screen';
@@ -22,12 +23,12 @@ export function EditorScreen({
   footer,
   children,
 }: EditorLayoutProps & Pick<ScreenLayoutProps, 'footer'>): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <Screen
       title={title}
       footer={footer}
-      headerLeft={<HeaderButton label="Cancel" onPress={navigation.goBack} />}
+      headerLeft={<HeaderButton label="Cancel" onPress={goBack} />}
       headerRight={
         <HeaderButton
           isPrimary

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
+import { useGoBack } from '@app/hooks/useGoBack';
 
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -11,7 +12,7 @@ export function MissingRecordScreen({
 }: {
   recordName: 'event' | 'item' | 'kit';
 }): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <Screen title="">
       <ScreenScrollView>
@@ -20,7 +21,7 @@ export function MissingRecordScreen({
           tone="textSecondary"
           title={`This ${recordName} is gone`}
           message="It was deleted, or replaced when a backup was restored."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
+          action={{ label: 'Go back', onPress: goBack }}
         />
       </ScreenScrollView>
     </Screen>

@@ -4,10 +4,10 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useGoBack } from '@app/hooks/useGoBack';
 import { useScrollToFocusedInput } from '@app/hooks/useScrollToFocusedInput';
 import { useServices } from '@app/services/ServicesContext';
 import { SIZES, SPACING } from '@app/theme/tokens';
@@ -39,19 +39,13 @@ export function SheetScreen({
   isDirty,
   children,
 }: SheetScreenProps): ReactElement {
-  const navigation = useNavigation();
+  const closeSheet = useGoBack();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useServices().components;
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   useScrollToFocusedInput(scrollRef, contentRef);
-
-  function closeSheet(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   return (
     <GestureHandlerRootView style={styles.backdrop}>

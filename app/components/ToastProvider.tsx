@@ -1,7 +1,9 @@
 import {
   createContext,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
   use,
   useEffect,
   useState,
@@ -15,7 +17,7 @@ export interface Toast {
 }
 
 /** Passing `undefined` hides the current toast. */
-type ShowToast = (toast: Toast | undefined) => void;
+type ShowToast = Dispatch<SetStateAction<Toast | undefined>>;
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 8_000;

@@ -1,6 +1,6 @@
 import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { RADII, SIZES, SPACING } from '@app/theme/tokens';
@@ -20,6 +20,11 @@ export function ToastView({
   const toast = use(CurrentToastContext);
   const showToast = useToast();
   const isFocused = useIsFocused();
+  // An action such as Undo belongs to the screen that offered it.
+  useFocusEffect(
+    () => () => showToast(current => (current?.action ? undefined : current)),
+  );
+
   if (!toast || !isFocused) {
     return null;
   }

@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { useAppDispatch } from '@app/redux/hooks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { selectHasWriteFailed } from '@app/redux/storageSlice';
 import { applyRule } from '@app/redux/thunks';
 import { useServices } from '@app/services/ServicesContext';
 import type { Rule, ValidationIssue } from '@data/rule';
+import type { Photo } from '@data/schema';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useExclusiveTask } from './useExclusiveTask';
@@ -31,13 +33,17 @@ export interface Editor<Values> {
   allowRemoval: () => void;
 }
 
-/**
- * Holds a form's draft, its errors and its unsaved-changes guard.
- * `hasOtherChanges` covers state outside the values, such as a photo draft.
- */
+/** The part of a photo draft that the unsaved-changes guard reads. */
+interface EditorPhotos {
+  photos: Photo[];
+  isDirty: boolean;
+  isBusy: boolean;
+}
+
+/** Holds a form's draft, its errors and its unsaved-changes guard. */
 export function useEditor<Values extends object>(
   createInitialValues: () => Values,
-  hasOtherChanges = false,
+  photoDraft?: EditorPhotos,
 ): Editor<Values> {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -46,9 +52,16 @@ export function useEditor<Values extends object>(
   const [values, replaceValues] = useState(initialValues);
   const [issues, setIssues] = useState<ValidationIssue[]>([]);
   const { isRunning, runTask } = useExclusiveTask();
+  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
+  const [failedDraftJson, setFailedDraftJson] = useState<string>();
 
-  const isDirty =
-    hasOtherChanges || JSON.stringify(values) !== JSON.stringify(initialValues);
+  const draftJson = JSON.stringify([values, photoDraft?.photos]);
+  // Retry can store a draft after its Save has failed.
+  const isStored = draftJson === failedDraftJson && !hasWriteFailed;
+  const hasChanges =
+    photoDraft?.isDirty === true ||
+    JSON.stringify(values) !== JSON.stringify(initialValues);
+  const isDirty = photoDraft?.isBusy === true || (hasChanges && !isStored);
   const allowRemoval = useDiscardConfirmation(isDirty);
 
   async function showIssues(newIssues: ValidationIssue[]): Promise<void> {
@@ -89,6 +102,7 @@ export function useEditor<Values extends object>(
         if (result.status === 'rejected') {
           await showIssues(result.issues);
         } else if (result.status === 'writeFailed') {
+          setFailedDraftJson(draftJson);
           Keyboard.dismiss();
         } else if (navigation.isFocused()) {
           allowRemoval();

@@ -164,49 +164,79 @@ export function applyRule<Input>(
   };
 }
 
+interface ReplacementOptions {
+  onProgress?: ProgressListener;
+}
+
+/** Resolves to `false` when the write fails, which leaves the state unchanged. */
+async function writeReplacement(
+  records: BusinessRecords,
+  state: RootState,
+  { persistence }: ThunkExtra,
+  { onProgress }: ReplacementOptions,
+): Promise<boolean> {
+  try {
+    if (selectLoadStatus(state) !== 'ready') {
+      await persistence.recordStorage.recover(records, onProgress);
+      await persistence.start(records);
+      return true;
+    }
+    await persistence.recordStorage.write(records, onProgress);
+  } catch {
+    return false;
+  }
+  persistence.stage(
+    recordsReplaced(records),
+    comparePhotoFileNames(
+      listPhotoFileNames(selectRecords(state)),
+      listPhotoFileNames(records),
+    ),
+  );
+  return true;
+}
+
 /**
  * Replaces all records or none; the state changes after the write is confirmed.
- * A failed write is therefore `rejected`, never `writeFailed`. The photo files
- * of `records` must already be in the photo directory.
+ * A failed write is therefore `rejected`, never `writeFailed`. `createRecords`
+ * runs after every queued save. The photo files of its result must already be
+ * in the photo directory.
  */
-export function replaceRecords(
-  records: BusinessRecords,
-  { onProgress }: { onProgress?: ProgressListener } = {},
+export function rebuildRecords(
+  createRecords: (context: RuleContext) => BusinessRecords,
+  options: ReplacementOptions = {},
 ): AppThunk<Promise<SaveResult>> {
-  return async (dispatch, getState, { persistence }) => {
-    const limitError = getRecordsLimitError(records);
-    if (limitError) {
-      return rejectSave(limitError);
-    }
+  return async (dispatch, getState, extra) => {
+    const { persistence, services } = extra;
 
-    async function writeAndStage(): Promise<void> {
-      if (selectLoadStatus(getState()) !== 'ready') {
-        await persistence.recordStorage.recover(records, onProgress);
-        await persistence.start(records);
-        return;
+    async function createAndWrite(): Promise<SaveResult> {
+      const records = createRecords(createRuleContext(getState(), services));
+      const limitError = getRecordsLimitError(records);
+      if (limitError) {
+        return rejectSave(limitError);
       }
-      await persistence.recordStorage.write(records, onProgress);
-      persistence.stage(
-        recordsReplaced(records),
-        comparePhotoFileNames(
-          listPhotoFileNames(selectRecords(getState())),
-          listPhotoFileNames(records),
-        ),
-      );
+      return (await writeReplacement(records, getState(), extra, options))
+        ? { status: 'saved' }
+        : rejectSave(
+            'Couldn’t save, so nothing was changed. Free up space on this phone and try again.',
+          );
     }
 
     persistence.replacementCount += 1;
-    try {
-      await persistence.enqueue(writeAndStage);
-    } catch {
-      return rejectSave(
-        'Couldn’t save, so nothing was changed. Free up space on this phone and try again.',
-      );
-    } finally {
+    const result = await persistence.enqueue(createAndWrite).finally(() => {
       persistence.replacementCount -= 1;
+    });
+    if (result.status === 'saved') {
+      // Deletes the dropped files. Only a later change can still be unwritten.
+      await dispatch(retryWrite());
     }
-    // Deletes the dropped files. Only a later change can still be unwritten.
-    await dispatch(retryWrite());
-    return { status: 'saved' };
+    return result;
   };
+}
+
+/** `rebuildRecords` for records that do not depend on the current ones. */
+export function replaceRecords(
+  records: BusinessRecords,
+  options?: ReplacementOptions,
+): AppThunk<Promise<SaveResult>> {
+  return rebuildRecords(() => records, options);
 }

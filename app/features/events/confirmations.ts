@@ -101,14 +101,23 @@ export function createOverbookingConfirmation(
   };
 }
 
-export function createLoadedRemovalConfirmation(
+/** Returns `undefined` when Undo can restore all that the line holds. */
+export function createLineRemovalConfirmation(
   itemName: string,
   line: EventLine,
   { formatCount }: Formatter,
-): ConfirmationOptions {
+): ConfirmationOptions | undefined {
+  const hasEvidence = line.photos.length > 0 || line.returnNote !== undefined;
+  if (line.loadedQty === 0 && !hasEvidence) {
+    return undefined;
+  }
   return {
     title: `Remove “${itemName}”?`,
-    message: `${formatCount(line.loadedQty, 'is', 'are')} already loaded and will need to come off the van.`,
+    message: joinSentences([
+      line.loadedQty > 0 &&
+        `${formatCount(line.loadedQty, 'is', 'are')} already loaded and will need to come off the van.`,
+      hasEvidence && 'Its note and photos will be deleted.',
+    ]),
     confirmLabel: 'Remove item',
     isDestructive: true,
   };

@@ -2,10 +2,11 @@ import { Buffer } from 'buffer';
 
 import type { AppThunk } from '@app/redux/createAppStore';
 import { selectRecords, selectToday } from '@app/redux/selectors';
-import { createRuleContext, replaceRecords } from '@app/redux/thunks';
+import { createRuleContext, rebuildRecords } from '@app/redux/thunks';
 import { getTemporaryDirectory } from '@app/services/paths';
 import type { ProgressListener, SharedFile } from '@app/services/types';
-import { applyChanges } from '@data/records';
+import { applyChanges, type BusinessRecords } from '@data/records';
+import type { RuleContext } from '@data/rule';
 import { createInventoryCsv } from '@data/spreadsheets/exportCsv';
 import {
   getPlanChanges,
@@ -70,13 +71,20 @@ export function importSheet(
   mapping: ColumnMapping,
   onProgress: ProgressListener,
 ): AppThunk<Promise<ImportPlan>> {
-  return async (dispatch, getState) => {
-    const plan = dispatch(previewImport(sheet, mapping));
-    const records = applyChanges(
-      selectRecords(getState()),
-      getPlanChanges(plan),
+  return async dispatch => {
+    let plan: ImportPlan = {
+      plannedItems: [],
+      rejectedRows: [],
+      newCategories: [],
+    };
+    function createRecords(context: RuleContext): BusinessRecords {
+      plan = planImport(sheet, mapping, context);
+      return applyChanges(context.records, getPlanChanges(plan));
+    }
+
+    const result = await dispatch(
+      rebuildRecords(createRecords, { onProgress }),
     );
-    const result = await dispatch(replaceRecords(records, { onProgress }));
     if (result.status === 'rejected') {
       throw new SpreadsheetError(
         result.issues.map(issue => issue.message).join(' '),

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
 import { HeaderButton } from '@app/components/HeaderButton';
 import { ProgressState } from '@app/components/ProgressState';
 import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
+import { useGoBack } from '@app/hooks/useGoBack';
 
 import { BackupFailure } from '../components/BackupFailure';
 import { ExportSummary } from '../components/ExportSummary';
@@ -13,7 +13,7 @@ import { useBackupDelivery } from '../hooks/useBackupDelivery';
 import { useBackupExport } from '../hooks/useBackupExport';
 
 function ExportAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { step, retainFile } = useBackupExport();
   const { isDelivered, isSaving, saveBackup, shareBackup } =
     useBackupDelivery();
@@ -25,14 +25,14 @@ function ExportAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
         <HeaderButton
           label={isDelivered ? 'Close' : 'Cancel'}
           isDisabled={isSaving}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       }
       footer={
         step.name === 'ready' && (
           <>
             {isDelivered ? (
-              <Button label="Done" onPress={navigation.goBack} />
+              <Button label="Done" onPress={goBack} />
             ) : (
               <Button
                 label="Save backup"

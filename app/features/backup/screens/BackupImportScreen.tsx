@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@app/components/Button';
@@ -9,6 +9,7 @@ import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { useToast } from '@app/components/ToastProvider';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useGoBack } from '@app/hooks/useGoBack';
 import type { ConfirmationOptions } from '@app/services/types';
 
 import { BackupFailure } from '../components/BackupFailure';
@@ -24,7 +25,7 @@ const CONFIRMATION: ConfirmationOptions = {
 };
 
 export function BackupImportScreen(): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const showToast = useToast();
   const { step, isBusy, selectBackup, confirmRestore } =
     useBackupImport(CONFIRMATION);
@@ -42,7 +43,7 @@ export function BackupImportScreen(): ReactElement {
         <HeaderButton
           label={isRestored ? 'Close' : 'Cancel'}
           isDisabled={isRestoring}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       }
       footer={
@@ -97,7 +98,7 @@ export function BackupImportScreen(): ReactElement {
             tone="success"
             title="Backup restored"
             message="Your inventory, events and settings are back as they were."
-            action={{ label: 'Done', onPress: navigation.goBack }}
+            action={{ label: 'Done', onPress: goBack }}
           />
         )}
       </ScreenScrollView>

@@ -17,7 +17,7 @@ import { LIMITS } from '@data/limits';
 import type { Item } from '@data/schema';
 
 import {
-  createLoadedRemovalConfirmation,
+  createLineRemovalConfirmation,
   createOverbookingConfirmation,
 } from '../confirmations';
 import type { LineDetails } from '../hooks/useLine';
@@ -62,18 +62,13 @@ export function EditablePackingRow({
   }
 
   async function removeFromEvent(): Promise<void> {
-    const isLoaded = line.loadedQty > 0;
-    if (
-      isLoaded &&
-      !(await dialogs.requestConfirmation(
-        createLoadedRemovalConfirmation(name, line, formatter),
-      ))
-    ) {
+    const confirmation = createLineRemovalConfirmation(name, line, formatter);
+    if (confirmation && !(await dialogs.requestConfirmation(confirmation))) {
       return;
     }
     if (
       (await applyRuleAction(removeLine, { eventId, lineId }, 'Not removed')) &&
-      !isLoaded
+      !confirmation
     ) {
       const entries = [{ itemId: item.id, qty: line.qty }];
       showToast({

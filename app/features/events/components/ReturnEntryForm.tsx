@@ -1,5 +1,5 @@
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { CONDITION_STYLES } from '@app/components/conditionStyles';
 import { FieldError } from '@app/components/FieldError';
@@ -13,12 +13,15 @@ import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';
 import { usePhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
 import { useEditor } from '@app/hooks/useEditor';
 import { useFormatter } from '@app/hooks/useFormatter';
+import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import {
   getConditionQty,
   getCountedQty,
   RETURN_CONDITIONS,
+  type ReturnCounts,
 } from '@data/events/counts';
 import { saveReturnEntry, setConditionQty } from '@data/events/returns';
+import type { ReturnCondition } from '@data/schema';
 
 import type { LineDetails } from '../hooks/useLine';
 
@@ -36,8 +39,24 @@ export function ReturnEntryForm({
       counts: { goodQty, dirtyQty, damagedQty, missingQty },
       returnNote,
     };
-  }, photoDraft.isDirty);
+  }, photoDraft);
   const { counts, returnNote } = editor.values;
+  const [lastEdit, setLastEdit] = useState<{
+    condition: ReturnCondition;
+    baseCounts: ReturnCounts;
+  }>();
+  const isNarrow = useIsNarrowLayout();
+
+  // Consecutive edits of one count start from the same other counts, so
+  // correcting a typo gives back the units that it took from them.
+  function changeCount(condition: ReturnCondition, qty: number): void {
+    const baseCounts =
+      lastEdit?.condition === condition ? lastEdit.baseCounts : counts;
+    setLastEdit({ condition, baseCounts });
+    editor.setValues({
+      counts: setConditionQty(baseCounts, line.qty, condition, qty),
+    });
+  }
 
   function saveEntry(): void {
     editor.submitRule(saveReturnEntry, {
@@ -66,22 +85,13 @@ export function ReturnEntryForm({
             <View key={condition}>
               <GroupedRow
                 title={label}
-                leading={<IconTile icon={icon} tone={tone} />}
+                leading={!isNarrow && <IconTile icon={icon} tone={tone} />}
                 trailing={
                   <QuantityStepper
                     label={`${label} units`}
                     value={qty}
                     max={line.qty}
-                    onChange={newQty =>
-                      editor.setValues({
-                        counts: setConditionQty(
-                          counts,
-                          line.qty,
-                          condition,
-                          newQty,
-                        ),
-                      })
-                    }
+                    onChange={newQty => changeCount(condition, newQty)}
                   />
                 }
               />

@@ -96,8 +96,7 @@ export function useEventActions(
     returnToLoading: () =>
       changeStatus(returnToLoading, 'Can’t go back to loading'),
     startReturn: () => changeStatus(startReturn, 'Can’t start the return'),
-    closeEvent: () =>
-      changeStatus(closeEvent, 'Count everything before closing'),
+    closeEvent: () => changeStatus(closeEvent, 'Can’t close yet'),
     loadAll: () => changeCounts(loadAllLines, 'Everything is loaded'),
     countRestAsGood: () =>
       changeCounts(countRestAsGood, 'The rest are counted as good'),

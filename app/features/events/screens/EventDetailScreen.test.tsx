@@ -13,6 +13,7 @@ import {
   advanceTime,
   chooseMenuAction,
   getOpenDialog,
+  openTab,
   performAction,
   press,
   pressDialogButton,
@@ -136,6 +137,14 @@ describe('Loading', () => {
     await press('Undo');
 
     expect(screen.getByText('20/320')).toBeVisible();
+  });
+
+  test('Undo is no longer offered after leaving the event', async () => {
+    await renderEvent('loading', lines);
+    await press('Load all');
+    await openTab('Inventory');
+
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 
   test('a second tick unloads the line', async () => {

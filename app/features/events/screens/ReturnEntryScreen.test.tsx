@@ -80,6 +80,18 @@ describe('the return entry', () => {
     expect(screen.getByText('Only 5 were delivered.')).toBeVisible();
   });
 
+  test('gives units back when a typed count is corrected', async () => {
+    const services = await renderEvent('returning', { goodQty: 5 });
+    await press(/^Plinth/);
+    await typeQuantity('Missing units', 11);
+    await typeQuantity('Missing units', 1);
+    await press('Save');
+
+    expect(await readStoredEvents(services)).toMatchObject([
+      { lines: [{ goodQty: 4, missingQty: 1 }] },
+    ]);
+  });
+
   test('asks before discarding a typed note', async () => {
     await renderEvent('out');
     await press(/^Plinth/);

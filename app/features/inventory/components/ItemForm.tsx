@@ -48,10 +48,7 @@ export function ItemForm({
   const store = useAppStore();
   const showToast = useToast();
   const photoDraft = usePhotoDraft(isNew ? [] : source.photos);
-  const editor = useEditor(
-    () => source.values,
-    photoDraft.isDirty || photoDraft.isBusy,
-  );
+  const editor = useEditor(() => source.values, photoDraft);
   // A failed write leaves the submitted photos in the store, so a retry must replace them.
   const [hasSubmittedPhotos, setHasSubmittedPhotos] = useState(false);
 

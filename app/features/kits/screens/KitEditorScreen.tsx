@@ -9,6 +9,7 @@ import { TextField } from '@app/components/TextField';
 import { useToast } from '@app/components/ToastProvider';
 import { SkippedItemsNotice } from '@app/features/events/components/SkippedItemsNotice';
 import { useEditor } from '@app/hooks/useEditor';
+import { useGoBack } from '@app/hooks/useGoBack';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppStore } from '@app/redux/hooks';
 import { selectRecords } from '@app/redux/selectors';
@@ -23,6 +24,7 @@ export function KitEditorScreen({
   navigation,
   route,
 }: ScreenProps<'KitEditor'>): ReactElement {
+  const goBack = useGoBack();
   const { kitId, sourceEventId } = route.params;
   const store = useAppStore();
   const showToast = useToast();
@@ -74,7 +76,7 @@ export function KitEditorScreen({
   return (
     <Screen
       title={initialKit ? 'Edit kit' : 'New kit'}
-      headerLeft={<HeaderButton label="Cancel" onPress={navigation.goBack} />}
+      headerLeft={<HeaderButton label="Cancel" onPress={goBack} />}
       headerRight={<HeaderButton isPrimary label="Save" onPress={submitKit} />}
     >
       <KitEntryList

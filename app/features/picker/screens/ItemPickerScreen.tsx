@@ -8,6 +8,7 @@ import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { EmptyInventoryState } from '@app/features/inventory/components/EmptyInventoryState';
 import { selectActiveItems } from '@app/features/inventory/selectors';
+import { useGoBack } from '@app/hooks/useGoBack';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectEvent } from '@app/redux/selectors';
@@ -19,12 +20,13 @@ import { useEventSelection } from '../hooks/useEventSelection';
 
 function ItemPicker({ event }: { event: RentalEvent }): ReactElement {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const selection = useEventSelection(event);
   const hasItems = useAppSelector(selectActiveItems).length > 0;
 
   const screenProps = {
     title: 'Add items',
-    headerLeft: <HeaderButton label="Cancel" onPress={navigation.goBack} />,
+    headerLeft: <HeaderButton label="Cancel" onPress={goBack} />,
     headerRight: (
       <IconButton
         icon="plus"

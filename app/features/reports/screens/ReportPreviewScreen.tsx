@@ -9,6 +9,7 @@ import { Screen } from '@app/components/Screen';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import { StatusText } from '@app/components/StatusText';
 import { useFormatter } from '@app/hooks/useFormatter';
+import { useGoBack } from '@app/hooks/useGoBack';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectEvent } from '@app/redux/selectors';
@@ -32,6 +33,7 @@ export function ReportPreviewScreen({
   navigation,
   route,
 }: ScreenProps<'ReportPreview'>): ReactElement {
+  const goBack = useGoBack();
   const { eventId, kind } = route.params;
   const formatter = useFormatter();
   const event = useAppSelector(state => selectEvent(state, eventId));
@@ -55,7 +57,7 @@ export function ReportPreviewScreen({
   return (
     <Screen
       title="PDF preview"
-      headerLeft={<HeaderButton label="Done" onPress={navigation.goBack} />}
+      headerLeft={<HeaderButton label="Done" onPress={goBack} />}
       footer={!isEmpty && action}
     >
       <View style={styles.header}>

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { HeaderButton } from '@app/components/HeaderButton';
-import type { ScreenProps } from '@app/navigation/types';
+import { useGoBack } from '@app/hooks/useGoBack';
 
 import { FileStep } from '../components/FileStep';
 import { MappingStep } from '../components/MappingStep';
@@ -12,16 +12,13 @@ import { ReportStep } from '../components/ReportStep';
 import { SheetStep } from '../components/SheetStep';
 import { useSpreadsheetImport } from '../hooks/useSpreadsheetImport';
 
-export function SpreadsheetImportScreen({
-  navigation,
-}: ScreenProps<'SpreadsheetImport'>): ReactElement {
+export function SpreadsheetImportScreen(): ReactElement {
+  const goBack = useGoBack();
   const { step, isBusy, errorMessage, ...actions } = useSpreadsheetImport();
   // The write cannot be cancelled, and its outcome must be seen.
   usePreventRemove(step.name === 'progress', () => {});
 
-  const cancelButton = (
-    <HeaderButton label="Cancel" onPress={navigation.goBack} />
-  );
+  const cancelButton = <HeaderButton label="Cancel" onPress={goBack} />;
   const stepProps = {
     errorMessage,
     headerLeft: (
@@ -71,6 +68,6 @@ export function SpreadsheetImportScreen({
     case 'progress':
       return <ProgressStep fraction={step.fraction} />;
     case 'report':
-      return <ReportStep plan={step.plan} onClose={navigation.goBack} />;
+      return <ReportStep plan={step.plan} onClose={goBack} />;
   }
 }

@@ -91,7 +91,6 @@ export const STORAGE_ACTIONS: Record<string, Action> = {
   },
   importSheet: {
     weight: 1,
-    isModal: true,
     run: context => getStatus(importRows(context)),
   },
   exportBackup: {

@@ -7,6 +7,7 @@ import { createFaultInjectingServices } from './services/createBrowserServices';
 import { openBrowserStorage } from './storage/browserStorage';
 import { openFileSystem } from './storage/fileSystem';
 import { isDatasetStored, storeDataset } from './storeDataset';
+import { suppressDragClicks } from './suppressDragClicks';
 
 /** Stores the dataset that the options name, then renders the app into `root`. */
 export async function launchApp(root: Root): Promise<void> {
@@ -24,5 +25,6 @@ export async function launchApp(root: Root): Promise<void> {
     storage,
     await openFileSystem(storage),
   );
+  suppressDragClicks();
   root.render(<App services={services} />);
 }

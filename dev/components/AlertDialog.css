@@ -14,6 +14,11 @@
   overflow-wrap: anywhere;
 }
 
+.alert-dialog[open] {
+  display: flex;
+  flex-direction: column;
+}
+
 .alert-dialog::backdrop {
   background: rgb(0 0 0 / 40%);
 }
@@ -26,6 +31,7 @@
 
 .alert-dialog p {
   margin: 6px 8px 0;
+  overflow-y: auto;
   color: var(--textSecondary);
   font: 15px/20px Inter-Regular;
   letter-spacing: -0.15px;

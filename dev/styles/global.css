@@ -43,6 +43,11 @@ textarea {
   caret-color: var(--accent);
 }
 
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 select {
   min-height: 44px;
   border: 0;
@@ -75,4 +80,12 @@ option {
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/*
+ * The browser's header reserves room for one button beside its title. A native
+ * header measures its buttons and truncates the title before them.
+ */
+[style*='max-width']:has(> h1) {
+  max-width: calc(100vw - 168px) !important;
 }

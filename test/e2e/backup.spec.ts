@@ -39,6 +39,6 @@ test('restores a backup with its photos on an empty install', async ({
   await expect(line.locator('img')).toHaveJSProperty('naturalWidth', 960);
   await line.click();
   await expect(
-    page.getByRole('button', { name: 'Cracked top edge' }).locator('img'),
+    page.getByRole('button', { name: 'View photo 1' }).locator('img'),
   ).toHaveJSProperty('naturalWidth', 960);
 });

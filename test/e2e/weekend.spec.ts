@@ -82,6 +82,8 @@ test('takes an event from an empty install to its close and keeps it across a re
     ).not.toHaveJSProperty('naturalWidth', 0);
     await pressButton(page, 'Check availability');
     await expect(getButton(page, /^Gold chair/)).toContainText('39 of 40 free');
-    await expect(getButton(page, /^Gold chair/)).toContainText('3 dirty');
+    await expect(getButton(page, /^Gold chair/)).toContainText(
+      '3 need washing',
+    );
   });
 });

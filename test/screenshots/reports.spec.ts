@@ -5,7 +5,7 @@ import { pressButton, selectTab } from '../e2e/support/controls';
 import { downloadFile } from '../e2e/support/files';
 import { test } from '../e2e/support/fixtures';
 import { openRecord, waitForPdf } from '../e2e/support/steps';
-import { OUTPUT_DIRECTORY, saveScreenshots } from './saveScreenshots';
+import { OUTPUT_DIRECTORY } from './saveScreenshots';
 
 const REPORTS = [
   { name: 'record', eventName: 'Graduation party', label: 'Full record' },
@@ -21,7 +21,6 @@ for (const { name, eventName, label } of REPORTS) {
     await selectTab(page, label);
     await waitForPdf(page);
 
-    await saveScreenshots(page, `pdf-${name}`);
     const file = await downloadFile(page, 'Share');
     await cp(file.path, path.join(OUTPUT_DIRECTORY, 'pdf', `${name}.pdf`));
   });

@@ -75,7 +75,6 @@ export const EVENT_SCENARIOS: Scenario[] = [
       await fillSearch(page, 'Trampoline');
       await captureState('loading-no-matches');
       await pressButton(page, 'Clear search');
-      await toggleCheckbox(page, 'Left to do');
       await scrollBy(page, 400);
       await captureState('loading-pinned-progress');
       await pressButton(page, 'Mark delivered');

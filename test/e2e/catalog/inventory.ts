@@ -1,5 +1,6 @@
 import {
   answerDialog,
+  discardChanges,
   fillField,
   fillSearch,
   goBack,
@@ -47,7 +48,7 @@ export const INVENTORY_SCENARIOS: Scenario[] = [
       await pressClosingButton(page, 'Cancel');
       await selectMenuAction(page, 'Duplicate');
       await captureState('item-editor-duplicate');
-      await pressClosingButton(page, 'Cancel');
+      await discardChanges(page);
 
       await pressButton(page, 'Edit');
       await captureScreen('item-editor-edit');

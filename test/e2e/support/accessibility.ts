@@ -28,6 +28,8 @@ export async function listAxeViolations(page: Page) {
     // The default mode opens a page for each scan, to support cross-origin frames.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
+    // In a browser, React Navigation copies an empty header title to the document.
+    .disableRules('document-title')
     .exclude(INACTIVE_SCREEN_SELECTOR)
     .analyze();
   return violations

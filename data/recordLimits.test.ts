@@ -9,7 +9,11 @@ import { buildManyItems } from '@test/fixtures/storageRecords';
 
 import { LIMITS } from './limits';
 import { getPhotoFileChanges } from './photoReferences';
-import { getChangeLimitError, getRecordsLimitError } from './recordLimits';
+import {
+  ALWAYS_FITTING_LINE_COUNT,
+  getChangeLimitError,
+  getRecordsLimitError,
+} from './recordLimits';
 import { applyChanges } from './records';
 
 const buildList = (length, build) => Array.from({ length }, () => build());
@@ -109,4 +113,31 @@ test('checking a line update enumerates no collection', () => {
   getError(records, { events: { upsert: [event] } });
 
   expect(ownKeys).not.toHaveBeenCalled();
+});
+
+test('the largest event that skips the size check fits in a row', () => {
+  // A control character has the longest JSON encoding: six bytes.
+  const createText = length => '\u0001'.repeat(length);
+  const id = 'x'.repeat(64);
+  const photo = buildPhoto({
+    id,
+    fileUri: 'x'.repeat(100),
+    caption: createText(LIMITS.nameLength),
+  });
+  const line = buildLine(
+    buildItem({ id, name: createText(LIMITS.nameLength) }),
+    {
+      id,
+      returnNote: createText(LIMITS.noteLength),
+      photos: Array(LIMITS.photosPerOwner).fill(photo),
+    },
+  );
+  const event = buildEvent({
+    notes: createText(LIMITS.noteLength),
+    lines: Array(ALWAYS_FITTING_LINE_COUNT).fill(line),
+  });
+
+  expect(Buffer.byteLength(JSON.stringify(event))).toBeLessThan(
+    LIMITS.recordBytes,
+  );
 });

@@ -9,7 +9,8 @@ import {
 } from './records';
 import type { RentalEvent } from './schema';
 
-const MAX_BYTES_PER_CODE_UNIT = 3;
+/** The schema's limits keep an event with this many lines below `recordBytes`. */
+export const ALWAYS_FITTING_LINE_COUNT = 50;
 
 const ITEM_LIMIT_MESSAGE = 'Bunting holds up to 20,000 items.';
 const EVENT_LIMIT_MESSAGE = 'Bunting holds up to 10,000 events.';
@@ -27,10 +28,9 @@ function countEventBytes(event: RentalEvent | undefined): number {
 
 // The schema's limits keep every other kind of record far below `recordBytes`.
 function isOversized(event: RentalEvent): boolean {
-  const json = JSON.stringify(event);
   return (
-    json.length * MAX_BYTES_PER_CODE_UNIT > LIMITS.recordBytes &&
-    countUtf8Bytes(json) > LIMITS.recordBytes
+    event.lines.length > ALWAYS_FITTING_LINE_COUNT &&
+    countEventBytes(event) > LIMITS.recordBytes
   );
 }
 

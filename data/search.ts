@@ -37,17 +37,30 @@ export function searchEntries<T>(
     .map(entry => entry.value);
 }
 
-const collator = new Intl.Collator(undefined, { numeric: true });
+const NUMBER_WIDTH = 12;
 
-/** Orders text as users expect: `Table 2` before `Table 10`. */
-export function compareText(first: string, second: string): number {
-  return collator.compare(first, second);
+// `Intl.Collator` makes a native call per comparison on Hermes; a key is made once.
+function getSortKey(text: string): string {
+  return normalizeText(text).replace(/\d+/g, digits =>
+    digits.padStart(NUMBER_WIDTH, '0'),
+  );
+}
+
+/** Sorts a copy, ignoring case and accents, with `Table 2` before `Table 10`. */
+export function sortByText<T>(
+  values: readonly T[],
+  getText: (value: T) => string,
+): T[] {
+  return values
+    .map(value => ({ value, key: getSortKey(getText(value)) }))
+    .sort((first, second) =>
+      first.key < second.key ? -1 : Number(first.key > second.key),
+    )
+    .map(({ value }) => value);
 }
 
 export function sortByName<T extends { name: string }>(
   records: readonly T[],
 ): T[] {
-  return [...records].sort((first, second) =>
-    compareText(first.name, second.name),
-  );
+  return sortByText(records, record => record.name);
 }

@@ -1,6 +1,6 @@
 import type { RecordMap } from '../records';
 import type { EventLine, Item, RentalEvent } from '../schema';
-import { compareText, normalizeText } from '../search';
+import { normalizeText, sortByText } from '../search';
 
 /** A closed event keeps its snapshot; an open one follows the item. */
 function findCurrentItem(
@@ -45,9 +45,12 @@ export function groupLinesByLocation(
     group.lines.push(line);
     groupsByKey.set(key, group);
   }
-  return [...groupsByKey.values()].sort(
-    (first, second) =>
-      Number(!first.location) - Number(!second.location) ||
-      compareText(first.location ?? '', second.location ?? ''),
+  const groups = sortByText(
+    [...groupsByKey.values()],
+    group => group.location ?? '',
   );
+  return [
+    ...groups.filter(group => group.location),
+    ...groups.filter(group => !group.location),
+  ];
 }

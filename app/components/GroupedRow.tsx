@@ -18,6 +18,8 @@ interface GroupedRowProps {
   /** An `IconTile` or a `Thumbnail`. */
   leading?: ReactNode;
   value?: string;
+  /** Ends the pressable area, such as a badge. */
+  accessory?: ReactNode;
   /** A control beside the pressable area, such as a stepper or a button. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -33,6 +35,7 @@ export function GroupedRow({
   children,
   leading,
   value,
+  accessory,
   trailing,
   onPress,
   hasChevron,
@@ -61,6 +64,7 @@ export function GroupedRow({
           {value}
         </AppText>
       ) : null}
+      {accessory}
       {(hasChevron ?? (onPress && !trailing)) && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={20} />
@@ -101,7 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '38%', textAlign: 'right' },
   chevron: { marginHorizontal: -6 },
   trailing: {
     flexDirection: 'row',

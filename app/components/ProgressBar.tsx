@@ -55,6 +55,7 @@ export function ProgressBar({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    gap: 2,
     height: 6,
     borderRadius: RADII.pill,
     overflow: 'hidden',

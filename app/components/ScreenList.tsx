@@ -12,6 +12,8 @@ import { SPACING } from '@app/theme/tokens';
 
 // Leaves room to scroll the last row clear of a toast.
 const END_PADDING = 72;
+/** How far past the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 function ListScrollView(props: ScrollViewProps): ReactElement {
@@ -36,6 +38,7 @@ export function ScreenList<Row>({
       renderScrollComponent={ListScrollView}
       contentInsetAdjustmentBehavior="automatic"
       keyboardShouldPersistTaps="handled"
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       // The default would scroll the list when a filter inserts rows at the top.
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}

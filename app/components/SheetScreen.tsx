@@ -104,7 +104,9 @@ export function SheetScreen({
                   )}
                 </View>
               </View>
-              <WriteFailureNotice />
+              <View style={styles.notice}>
+                <WriteFailureNotice />
+              </View>
             </View>
             <View
               ref={contentRef}
@@ -138,6 +140,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   stickyHeader: { marginHorizontal: SPACING.xs },
+  notice: { marginHorizontal: -SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center' },
   headerStart: { minWidth: 80, alignItems: 'flex-start' },
   headerEnd: { minWidth: 80, alignItems: 'flex-end' },

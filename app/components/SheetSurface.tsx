@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderWidth: 1,
     borderBottomWidth: 0,
     pointerEvents: 'none',
   },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
-import { SPACING } from '@app/theme/tokens';
+import { SIZES, SPACING } from '@app/theme/tokens';
 
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,8 +13,10 @@ interface StepperRowProps {
   picture: ReactNode;
   /** Greys the row out. */
   isDimmed?: boolean;
-  /** The captions below the name. */
-  children: ReactNode;
+  /** A short line below the name. */
+  caption?: ReactNode;
+  /** Further lines. They run below an inline stepper, where they have room. */
+  children?: ReactNode;
   leading?: ReactNode;
   /** Ends the pressable area, such as a chevron or a count. */
   accessory?: ReactNode;
@@ -26,12 +28,17 @@ interface StepperRowProps {
 
 /** Below this width a tick, a picture and a stepper leave no room for one word. */
 const MINIMUM_INLINE_WIDTH = 375;
+/** A longer name would take more than three lines beside a stepper. */
+const MAXIMUM_INLINE_NAME_LENGTH = 28;
+const LEADING_WIDTH = 26;
+const GAP = 10;
 
 /** The row of a checklist or picker: a picture, a name and an optional stepper. */
 export function StepperRow({
   name,
   picture,
   isDimmed = false,
+  caption,
   children,
   leading,
   accessory,
@@ -39,54 +46,61 @@ export function StepperRow({
   touchableProps,
 }: StepperRowProps): ReactElement {
   const isNarrow = useIsNarrowLayout(MINIMUM_INLINE_WIDTH);
+  const isInline =
+    Boolean(stepper) && !isNarrow && name.length <= MAXIMUM_INLINE_NAME_LENGTH;
   const Container = touchableProps ? Touchable : View;
+  const textInset =
+    SPACING.md + (leading ? LEADING_WIDTH + GAP : 0) + SIZES.thumbnail + GAP;
 
   return (
-    <View style={!isNarrow && styles.row}>
-      <Container
-        {...touchableProps}
-        style={[styles.content, !isNarrow && styles.expanding]}
-      >
-        {leading}
-        <View style={isDimmed && styles.dimmed}>{picture}</View>
-        <View style={styles.text}>
-          <AppText
-            variant="rowTitle"
-            color={isDimmed ? 'textSecondary' : 'textPrimary'}
-            numberOfLines={4}
-          >
-            {name}
-          </AppText>
+    <View style={styles.cell}>
+      <View style={styles.row}>
+        <Container {...touchableProps} style={styles.content}>
+          {leading ? <View style={styles.leading}>{leading}</View> : null}
+          <View style={isDimmed && styles.dimmed}>{picture}</View>
+          <View style={styles.text}>
+            <AppText
+              variant="rowTitle"
+              color={isDimmed ? 'textSecondary' : 'textPrimary'}
+              numberOfLines={4}
+            >
+              {name}
+            </AppText>
+            {caption}
+            {!isInline && children}
+          </View>
+          {accessory}
+        </Container>
+        {isInline && <View style={styles.stepper}>{stepper}</View>}
+      </View>
+      {isInline && (
+        <View style={[styles.details, { marginLeft: textInset }]}>
           {children}
         </View>
-        {accessory}
-      </Container>
-      {stepper ? (
-        <View style={isNarrow ? styles.stackedStepper : styles.stepper}>
-          {stepper}
-        </View>
+      )}
+      {stepper && !isInline ? (
+        <View style={styles.stackedStepper}>{stepper}</View>
       ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // The cell supplies the bottom padding, which also has to follow the details.
+  cell: { paddingBottom: GAP },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: -GAP },
   content: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingVertical: 10,
+    gap: GAP,
+    paddingVertical: GAP,
     paddingHorizontal: SPACING.md,
   },
-  expanding: { flex: 1 },
+  leading: { width: LEADING_WIDTH, alignItems: 'center' },
   dimmed: { opacity: 0.45, filter: 'grayscale(1)' },
   text: { flex: 1, gap: 1 },
-  stepper: { marginLeft: -SPACING.sm, marginRight: 10 },
-  stackedStepper: {
-    alignSelf: 'flex-end',
-    marginTop: -SPACING.xs,
-    marginRight: 10,
-    marginBottom: 10,
-  },
+  details: { gap: 1, marginRight: SPACING.md, pointerEvents: 'none' },
+  stepper: { marginLeft: -6, marginRight: GAP },
+  stackedStepper: { alignSelf: 'flex-end', marginTop: 6, marginRight: GAP },
 });

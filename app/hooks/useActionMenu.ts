@@ -39,6 +39,8 @@ export function useActionMenu(): (menu: ActionMenu) => void {
         ),
         userInterfaceStyle: themeName,
         // The remaining options style the Android sheet.
+        showSeparators: true,
+        separatorStyle: { backgroundColor: palette.separator },
         destructiveColor: palette.danger,
         textStyle: { ...TYPOGRAPHY.body, color: palette.textPrimary },
         titleTextStyle: { ...TYPOGRAPHY.label, color: palette.textSecondary },

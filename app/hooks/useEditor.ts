@@ -19,6 +19,8 @@ export interface Editor<Values> {
   /** Issues of the last save whose fields have not been edited since. */
   issues: ValidationIssue[];
   setValues: (changedValues: Partial<Values>) => void;
+  /** Keeps its identity between renders, for the rows of a list. It clears no issue. */
+  updateValues: (update: (values: Values) => Values) => void;
   getError: (field: keyof Values & string) => string | undefined;
   /**
    * Applies `rule` and, once the write is confirmed, calls `onSaved`, which
@@ -29,8 +31,6 @@ export interface Editor<Values> {
     input: Input,
     onSaved?: () => void,
   ) => Promise<void>;
-  /** Lets the next navigation remove the screen without a confirmation. */
-  allowRemoval: () => void;
 }
 
 /** The part of a photo draft that the unsaved-changes guard reads. */
@@ -49,7 +49,7 @@ export function useEditor<Values extends object>(
   const dispatch = useAppDispatch();
   const { dialogs, triggerHaptic } = useServices();
   const [initialValues] = useState(createInitialValues);
-  const [values, replaceValues] = useState(initialValues);
+  const [values, updateValues] = useState(initialValues);
   const [issues, setIssues] = useState<ValidationIssue[]>([]);
   const { isRunning, runTask } = useExclusiveTask();
   const hasWriteFailed = useAppSelector(selectHasWriteFailed);
@@ -84,9 +84,9 @@ export function useEditor<Values extends object>(
     isDirty,
     isSaving: isRunning,
     issues,
-    allowRemoval,
+    updateValues,
     setValues: changedValues => {
-      replaceValues(current => ({ ...current, ...changedValues }));
+      updateValues(current => ({ ...current, ...changedValues }));
       setIssues(current =>
         current.filter(({ field }) => field && !(field in changedValues)),
       );

@@ -15,7 +15,8 @@ const IMPORT_FAILURES: Record<BackupErrorCode, FailureMessage> = {
   },
   truncated: {
     title: 'This file is incomplete',
-    message: 'It may not have finished copying. Download or copy it again.',
+    message:
+      'It isn’t a whole zip file, and may not have finished copying. Download or copy it again.',
   },
   encrypted: {
     title: 'This backup has a password',

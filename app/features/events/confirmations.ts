@@ -14,6 +14,8 @@ import type {
   RentalEvent,
 } from '@data/schema';
 
+import { formatDialogLines } from './formatDialogLines';
+
 function joinSentences(sentences: (string | false)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
@@ -21,8 +23,9 @@ function joinSentences(sentences: (string | false)[]): string {
 export function createShortDeliveryConfirmation(
   event: RentalEvent,
   itemsById: RecordMap<Item>,
-  { formatCount, formatNumber }: Formatter,
+  formatter: Formatter,
 ): ConfirmationOptions {
+  const { formatCount, formatNumber } = formatter;
   const { qty, loadedQty } = getEventTotals(event);
   const lineSummaries = event.lines
     .filter(line => !isFullyLoaded(line))
@@ -34,7 +37,7 @@ export function createShortDeliveryConfirmation(
     title: 'Deliver with unloaded items?',
     message: [
       `${formatCount(qty - loadedQty, 'unit stays', 'units stay')} in storage and won’t be expected back.`,
-      lineSummaries.join('\n'),
+      formatDialogLines(lineSummaries, formatter),
     ].join('\n\n'),
     confirmLabel: 'Deliver anyway',
     cancelLabel: 'Keep loading',
@@ -53,8 +56,7 @@ export function createReopenConfirmation(
     title: 'Reopen this event?',
     message: joinSentences([
       'You can change its return counts, then close it again.',
-      conditionRecords.length > 0 &&
-        'Its dirty, damaged and missing units leave Needs attention until then. Repairs are kept.',
+      conditionRecords.length > 0 && 'Repairs that you recorded are kept.',
       writtenOffQty > 0 &&
         `${formatCount(writtenOffQty, 'written-off unit is', 'written-off units are')} added back to your inventory.`,
     ]),

@@ -13,7 +13,7 @@ import type { RentalEvent } from '@data/schema';
 export interface EventProgress {
   /** `126/328` */
   fraction: string;
-  verb: 'loaded' | 'returned';
+  verb: 'loaded' | 'returned' | 'counted';
   segments: ProgressSegment[];
   total: number;
 }
@@ -42,7 +42,7 @@ export function getEventProgress(
   }
   return {
     fraction: formatFraction(getCountedQty(totals)),
-    verb: 'returned',
+    verb: totals.missingQty > 0 ? 'counted' : 'returned',
     segments: RETURN_CONDITIONS.map(condition => ({
       value: getConditionQty(totals, condition),
       tone: CONDITION_STYLES[condition].tone,

@@ -10,18 +10,23 @@ import {
 import { listItemBookings } from '@data/items/schedule';
 import { createSearchEntry, sortByName } from '@data/search';
 
-const selectSortedItems = createAppSelector([selectItemsById], itemsById =>
-  sortByName(Object.values(itemsById)),
-);
-
 /** Items that are not archived, ordered by name. */
-export const selectActiveItems = createAppSelector([selectSortedItems], items =>
-  items.filter(item => !item.archived),
+export const selectActiveItems = createAppSelector(
+  [selectItemsById],
+  itemsById =>
+    sortByName(Object.values(itemsById).filter(item => !item.archived)),
 );
 
 export const selectArchivedItems = createAppSelector(
-  [selectSortedItems],
-  items => items.filter(item => item.archived),
+  [selectItemsById],
+  itemsById =>
+    sortByName(Object.values(itemsById).filter(item => item.archived)),
+);
+
+/** Needs no sort, unlike `selectActiveItems`. */
+export const selectHasActiveItems = createAppSelector(
+  [selectItemsById],
+  itemsById => Object.values(itemsById).some(item => !item.archived),
 );
 
 export const selectItemSearchEntries = createAppSelector(
@@ -49,11 +54,11 @@ export const selectUsedCategories = createAppSelector(
 
 /** The storage locations in use, the most used first. */
 export const selectLocationSearchEntries = createAppSelector(
-  [selectActiveItems],
-  items => {
+  [selectItemsById],
+  itemsById => {
     const itemCounts = new Map<string, number>();
-    for (const { storageLocation } of items) {
-      if (storageLocation) {
+    for (const { storageLocation, archived } of Object.values(itemsById)) {
+      if (storageLocation && !archived) {
         itemCounts.set(
           storageLocation,
           (itemCounts.get(storageLocation) ?? 0) + 1,

@@ -1,3 +1,4 @@
+import { formatDialogLines } from '@app/features/events/formatDialogLines';
 import type { ConfirmationOptions } from '@app/services/types';
 import type { DateRange } from '@data/dates';
 import type { Shortage } from '@data/events/shortages';
@@ -6,16 +7,18 @@ import type { Formatter } from '@data/formatter';
 export function createOverbookingConfirmation(
   shortages: Shortage[],
   range: DateRange,
-  { formatDateRange, formatNumber }: Formatter,
+  formatter: Formatter,
 ): ConfirmationOptions {
+  const { formatDateRange, formatNumber } = formatter;
   return {
     title: `Not enough free on ${formatDateRange(range)}`,
-    message: shortages
-      .map(
+    message: formatDialogLines(
+      shortages.map(
         ({ itemName, qty }) =>
           `“${itemName}” is short by ${formatNumber(qty)}.`,
-      )
-      .join('\n'),
+      ),
+      formatter,
+    ),
     confirmLabel: 'Add anyway',
     cancelLabel: 'Keep choosing',
   };

@@ -63,7 +63,7 @@ export function createCurrencyOptions(
       }
     : CURRENCY_NAMES;
   return [
-    { value: DEVICE_CURRENCY, label: `Phone’s (${deviceCode})` },
+    { value: DEVICE_CURRENCY, label: `${deviceCode} (auto)` },
     ...Object.entries(names).map(([value, label]) => ({ value, label })),
   ];
 }

@@ -70,7 +70,7 @@ it('defaults to the phone’s currency', async () => {
     { locale: { languageTag: 'en-GB', currencyCode: 'GBP' } },
   );
 
-  expect(screen.getByText('Phone’s (GBP)', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByText('GBP (auto)', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });
 
 it('returns to the phone’s currency', async () => {

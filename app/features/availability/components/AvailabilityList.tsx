@@ -92,7 +92,7 @@ export function AvailabilityList(): ReactElement {
               </View>
               {items.length > 0 && (
                 <GroupLabel
-                  title={`Free on ${formatDateRange(range)}${turnaroundText}`}
+                  title={`${filter.isCustomSelected ? 'Booked' : 'Free'} on ${formatDateRange(range)}${turnaroundText}`}
                 />
               )}
             </>

@@ -11,6 +11,8 @@ import type { Item } from '@data/schema';
 
 import { listOpenEvents } from '../selectors';
 import { AvailabilityCaption } from './AvailabilityCaption';
+import { AvailabilityDetails } from './AvailabilityDetails';
+import { FreeQtyBadge } from './FreeQtyBadge';
 
 interface AvailabilityRowProps {
   item: Item;
@@ -53,11 +55,14 @@ export function AvailabilityRow({
   return (
     <GroupedRow
       isProminent
+      accessory={<FreeQtyBadge availability={availability} />}
+      hasChevron={false}
       title={item.name}
       leading={<ItemThumbnail item={item} />}
       onPress={eventIds.length > 0 ? openMenu : openItem}
     >
-      <AvailabilityCaption isDetailed item={item} availability={availability} />
+      <AvailabilityCaption item={item} availability={availability} />
+      <AvailabilityDetails isComplete item={item} availability={availability} />
     </GroupedRow>
   );
 }

@@ -40,7 +40,7 @@ export function CategoryEditorScreen({
       <GroupedSection>
         <TextField
           label="Name"
-          placeholder="Tableware"
+          placeholder="Required"
           autoFocus={isNew}
           enterKeyHint="done"
           value={name}

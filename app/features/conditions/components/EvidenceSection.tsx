@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionRow } from '@app/components/ActionRow';
-import { AppText } from '@app/components/AppText';
+import { CollapsibleNote } from '@app/components/CollapsibleNote';
 import { GroupedSection } from '@app/components/GroupedSection';
 import { StoredPhotos } from '@app/features/photos/components/StoredPhotos';
 import type { ScreenProps } from '@app/navigation/types';
@@ -49,14 +49,7 @@ export function EvidenceSection({
       {(note || photos.length > 0) && (
         <View style={styles.evidence}>
           {photos.length > 0 && <StoredPhotos photos={photos} />}
-          {note ? (
-            <AppText
-              variant="callout"
-              color={line ? 'textPrimary' : 'textSecondary'}
-            >
-              {note}
-            </AppText>
-          ) : null}
+          {note ? <CollapsibleNote text={note} /> : null}
         </View>
       )}
       {line && (

@@ -32,7 +32,7 @@ export function ChecklistEmptyState({
     return (
       <EmptyState
         icon="package-variant"
-        title="Nothing packed yet"
+        title="No items yet"
         message="Choose from your inventory and see what is free on these dates."
         action={{
           label: 'Add items',

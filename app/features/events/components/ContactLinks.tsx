@@ -1,12 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@app/components/AppText';
 import { Icon } from '@app/components/Icon';
 import { Touchable } from '@app/components/Touchable';
 import { useServices } from '@app/services/ServicesContext';
-import { SIZES, SPACING } from '@app/theme/tokens';
-import { type ContactLink, findContactLinks } from '@data/events/contact';
+import { getTint, RADII, SIZES } from '@app/theme/tokens';
+import { usePalette } from '@app/theme/usePalette';
+import { type ContactLink } from '@data/events/contact';
 
 const LINK_KINDS = {
   phone: {
@@ -21,10 +21,14 @@ const LINK_KINDS = {
   },
 } as const;
 
-/** Each phone number or email address in `contact` opens the dialer or mail app. */
-export function ContactLinks({ contact }: { contact: string }): ReactElement {
+/** A button for each link, which opens the dialer or the mail app. */
+export function ContactLinks({
+  links,
+}: {
+  links: ContactLink[];
+}): ReactElement {
+  const palette = usePalette();
   const { openUrl, dialogs } = useServices();
-  const links = findContactLinks(contact);
 
   function openLink({ kind, text, url }: ContactLink): void {
     openUrl(url).catch(() =>
@@ -35,53 +39,29 @@ export function ContactLinks({ contact }: { contact: string }): ReactElement {
     );
   }
 
-  if (links.length === 0) {
-    return (
-      <AppText selectable variant="caption" color="textSecondary">
-        {contact}
-      </AppText>
-    );
-  }
   return (
-    <View style={styles.links}>
+    <>
       {links.map((link, index) => (
         <Touchable
           key={index}
           role="link"
           aria-label={`${LINK_KINDS[link.kind].verb} ${link.text}`}
           onPress={() => openLink(link)}
-          style={styles.link}
+          style={[styles.link, { backgroundColor: getTint(palette, 'accent') }]}
         >
-          <Icon name={LINK_KINDS[link.kind].icon} size={17} color="accent" />
-          <AppText
-            variant="captionStrong"
-            color="accent"
-            numberOfLines={1}
-            style={styles.text}
-          >
-            {/* A single link keeps the words around it, such as a contact's name. */}
-            {links.length === 1 ? contact : link.text}
-          </AppText>
+          <Icon name={LINK_KINDS[link.kind].icon} size={20} color="accent" />
         </Touchable>
       ))}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin offsets the height of the touch targets.
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.lg,
-    marginVertical: -SPACING.md,
-  },
   link: {
-    flexDirection: 'row',
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
     alignItems: 'center',
-    gap: 6,
-    maxWidth: '100%',
-    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
   },
-  text: { flexShrink: 1 },
 });

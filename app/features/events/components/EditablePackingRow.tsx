@@ -6,6 +6,7 @@ import { StepperRow } from '@app/components/StepperRow';
 import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useToast } from '@app/components/ToastProvider';
 import { AvailabilityCaption } from '@app/features/availability/components/AvailabilityCaption';
+import { AvailabilityDetails } from '@app/features/availability/components/AvailabilityDetails';
 import { useActionMenu } from '@app/hooks/useActionMenu';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useRuleAction } from '@app/hooks/useRuleAction';
@@ -100,6 +101,11 @@ export function EditablePackingRow({
     });
   }
 
+  const availabilityProps = availability && {
+    item,
+    availability,
+    requiredQty: line.qty,
+  };
   const row = (
     <StepperRow
       name={name}
@@ -118,14 +124,11 @@ export function EditablePackingRow({
           onChange={changeQty}
         />
       }
+      caption={
+        availabilityProps && <AvailabilityCaption {...availabilityProps} />
+      }
     >
-      {availability && (
-        <AvailabilityCaption
-          item={item}
-          availability={availability}
-          requiredQty={line.qty}
-        />
-      )}
+      {availabilityProps && <AvailabilityDetails {...availabilityProps} />}
     </StepperRow>
   );
 

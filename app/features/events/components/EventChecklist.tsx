@@ -4,6 +4,7 @@ import { Screen } from '@app/components/Screen';
 import { ScreenList } from '@app/components/ScreenList';
 import { SegmentedControl } from '@app/components/SegmentedControl';
 import type { SelectionOption } from '@app/components/selection';
+import { useIsScrolled } from '@app/hooks/useIsScrolled';
 import { useAppSelector, useAppStore } from '@app/redux/hooks';
 import { selectEvent, selectItemsById } from '@app/redux/selectors';
 import { isUpcoming } from '@data/events/status';
@@ -19,7 +20,6 @@ import {
 import { ChecklistEmptyState } from './ChecklistEmptyState';
 import { ChecklistFilterBar } from './ChecklistFilterBar';
 import { EventHeaderActions } from './EventHeaderActions';
-import { EventNotes } from './EventNotes';
 import { EventSubscriber } from './EventSubscriber';
 import { EventSummaryCard } from './EventSummaryCard';
 import { PinnedProgress } from './PinnedProgress';
@@ -57,7 +57,7 @@ export function EventChecklist({
     segment: workSegment,
     filter: NO_FILTER,
   });
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [isScrolled, handleScroll] = useIsScrolled(PINNED_PROGRESS_OFFSET);
   if (view.workSegment !== workSegment) {
     setView({ workSegment, segment: workSegment, filter: NO_FILTER });
   }
@@ -106,9 +106,7 @@ export function EventChecklist({
         getItemType={row => row.type}
         // The first tap ends typing, so a button never acts on an uncommitted count.
         keyboardShouldPersistTaps="never"
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > PINNED_PROGRESS_OFFSET)
-        }
+        onScroll={handleScroll}
         ListHeaderComponent={
           <>
             <EventSubscriber eventId={eventId} component={EventSummaryCard} />
@@ -144,9 +142,6 @@ export function EventChecklist({
             query={query}
             onClearFilter={() => setFilter(NO_FILTER)}
           />
-        }
-        ListFooterComponent={
-          <EventSubscriber eventId={eventId} component={EventNotes} />
         }
       />
       {isScrolled && event.status !== 'draft' && (

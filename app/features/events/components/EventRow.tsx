@@ -56,7 +56,7 @@ export function EventRow({ event }: { event: RentalEvent }): ReactElement {
           </AppText>
           <EventStatusChip event={event} />
         </View>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
           {subtitle}
         </AppText>
         <View style={styles.line}>

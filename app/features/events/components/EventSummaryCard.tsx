@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@app/components/AppText';
+import { CollapsibleNote } from '@app/components/CollapsibleNote';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { RADII, SPACING } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
+import { findContactLinks } from '@data/events/contact';
 import type { RentalEvent } from '@data/schema';
 
 import { ContactLinks } from './ContactLinks';
@@ -19,7 +21,11 @@ export function EventSummaryCard({
 }): ReactElement {
   const palette = usePalette();
   const { formatDateRange } = useFormatter();
-  const subtitle = [event.customerName, formatDateRange(event), event.venue]
+  const contactLinks = findContactLinks(event.customerContact ?? '');
+  const dateAndVenue = [formatDateRange(event), event.venue]
+    .filter(Boolean)
+    .join(' · ');
+  const customer = [event.customerName, event.customerContact]
     .filter(Boolean)
     .join(' · ');
 
@@ -34,13 +40,19 @@ export function EventSummaryCard({
             <EventStatusChip event={event} />
           </View>
         </View>
-        <AppText variant="callout" color="textSecondary">
-          {subtitle}
-        </AppText>
+        <View style={styles.detailsRow}>
+          <AppText
+            selectable
+            variant="caption"
+            color="textSecondary"
+            style={styles.details}
+          >
+            {customer ? `${dateAndVenue}\n${customer}` : dateAndVenue}
+          </AppText>
+          <ContactLinks links={contactLinks} />
+        </View>
       </View>
-      {event.customerContact && (
-        <ContactLinks contact={event.customerContact} />
-      )}
+      {event.notes && <CollapsibleNote text={event.notes} />}
       {event.status !== 'draft' && <EventProgressView event={event} />}
       {/* Without lines, the next step is Add items. */}
       <StatusButton
@@ -58,8 +70,15 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     borderRadius: RADII.card,
   },
-  heading: { gap: 2 },
+  heading: { gap: 6 },
   titleRow: { flexDirection: 'row', gap: SPACING.sm },
   title: { flex: 1 },
+  detailsRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  details: { flexGrow: 1, flexBasis: 140, fontSize: 14, lineHeight: 20 },
   chip: { paddingTop: 2 },
 });

@@ -36,7 +36,7 @@ function getTickState(line: EventLine): keyof typeof TICK_STATES {
   if (line.loadedQty === 0) {
     return 'empty';
   }
-  return isFullyLoaded(line) ? 'full' : 'partial';
+  return line.loadedQty === getPlannedQty(line) ? 'full' : 'partial';
 }
 
 function formatLoadedQty(line: EventLine, { formatNumber }: Formatter): string {
@@ -117,10 +117,12 @@ export function LoadingRow({
           />
         )
       }
+      caption={
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      }
     >
-      <AppText variant="caption" color="textSecondary">
-        {caption}
-      </AppText>
       {(isEditable || status === 'draft') && (
         <WashingFlag itemId={line.itemId} />
       )}

@@ -14,7 +14,7 @@ export function RepeatNotice({ plan }: { plan: PlannedEntries }): ReactElement {
       <Notice
         tone="accent"
         icon="content-copy"
-        message={`Choose the new dates. The packing list of ${formatCount(plan.entries.length, 'item')} is copied.`}
+        message={`Choose the new dates. ${formatCount(plan.entries.length, 'item')} will be copied.`}
       />
       <SkippedItemsNotice names={plan.skippedNames} />
     </>

@@ -76,7 +76,7 @@ describe('Packing', () => {
       fireEvent(screen.getByText('Gold chair'), 'swipeableOpen'),
     );
 
-    expect(screen.getByText('Nothing packed yet')).toBeVisible();
+    expect(screen.getByText('No items yet')).toBeVisible();
   });
 
   test('a swipe does nothing in Loading', async () => {

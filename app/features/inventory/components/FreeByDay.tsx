@@ -2,17 +2,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@app/components/AppText';
+import { FreeQtyBadge } from '@app/features/availability/components/FreeQtyBadge';
 import { selectStockIndex } from '@app/features/availability/selectors';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useScreenSelector } from '@app/hooks/useScreenSelector';
 import { selectToday } from '@app/redux/selectors';
-import {
-  COMPACT_FONT_SCALE,
-  getTint,
-  RADII,
-  SPACING,
-  type Tone,
-} from '@app/theme/tokens';
+import { COMPACT_FONT_SCALE, RADII, SPACING } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
 import { getDayOfMonth } from '@data/formatter';
 import {
@@ -23,13 +18,6 @@ import type { Item } from '@data/schema';
 
 const DAY_COUNT = 12 * 7;
 
-function getDayTone(day: DayAvailability): Tone {
-  if (day.freeQty === 0) {
-    return 'danger';
-  }
-  return day.conflictingEventIds.length > 0 ? 'warning' : 'success';
-}
-
 function DayCell({
   day,
   isFirst,
@@ -37,15 +25,12 @@ function DayCell({
   day: DayAvailability;
   isFirst: boolean;
 }): ReactElement {
-  const palette = usePalette();
   const formatter = useFormatter();
-  const tone = getDayTone(day);
   const dayOfMonth = getDayOfMonth(day.date);
-  const isShort = day.shortageQty > 0;
-  const qtyText = formatter.formatNumber(
-    isShort ? day.shortageQty : day.freeQty,
-  );
-  const description = isShort ? `short by ${qtyText}` : `${qtyText} free`;
+  const description =
+    day.shortageQty > 0
+      ? `short by ${formatter.formatNumber(day.shortageQty)}`
+      : `${formatter.formatNumber(day.freeQty)} free`;
 
   return (
     <View
@@ -65,16 +50,7 @@ function DayCell({
       >
         {`${formatter.formatWeekday(day.date)}\n${formatter.formatNumber(dayOfMonth)}`}
       </AppText>
-      <View style={[styles.count, { backgroundColor: getTint(palette, tone) }]}>
-        <AppText
-          variant="label"
-          color={tone}
-          isTabular
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {isShort ? `−${qtyText}` : qtyText}
-        </AppText>
-      </View>
+      <FreeQtyBadge availability={day} />
     </View>
   );
 }
@@ -114,14 +90,5 @@ const styles = StyleSheet.create({
   strip: { borderRadius: RADII.card, overflow: 'hidden' },
   days: { paddingHorizontal: 10, paddingTop: 10, paddingBottom: SPACING.md },
   day: { alignItems: 'center', gap: 2, paddingHorizontal: 2 },
-  date: { textAlign: 'center', fontSize: 12, lineHeight: 16 },
-  count: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    minWidth: 42,
-    marginTop: 2,
-    paddingHorizontal: 6,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-  },
+  date: { textAlign: 'center', fontSize: 12, lineHeight: 16, marginBottom: 2 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@app/components/AppText';
@@ -55,7 +55,14 @@ function renderRow({ item: row }: { item: ItemDetailRow }): ReactElement {
   }
 }
 
-export function ItemDetailList({ item }: { item: Item }): ReactElement {
+interface ItemDetailListProps extends Pick<ScrollViewProps, 'onScroll'> {
+  item: Item;
+}
+
+export function ItemDetailList({
+  item,
+  onScroll,
+}: ItemDetailListProps): ReactElement {
   const restoreItem = useRestoreItem();
   const pendingRecords = useAppSelector(state =>
     selectItemPendingRecords(state, item.id),
@@ -76,6 +83,7 @@ export function ItemDetailList({ item }: { item: Item }): ReactElement {
         returnHistory,
       })}
       renderItem={renderRow}
+      onScroll={onScroll}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       ListHeaderComponent={

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { Chip } from '@app/components/Chip';
+import { CollapsibleNote } from '@app/components/CollapsibleNote';
 import { Icon } from '@app/components/Icon';
 import { PhotoImage } from '@app/components/PhotoImage';
 import { Touchable } from '@app/components/Touchable';
@@ -17,7 +18,6 @@ import { usePalette } from '@app/theme/usePalette';
 import type { Item } from '@data/schema';
 
 import { useItemSummary } from '../hooks/useItemSummary';
-import { CollapsibleNote } from './CollapsibleNote';
 
 /** An item's photos and fields, at the top of its detail screen. */
 export function ItemOverview({ item }: { item: Item }): ReactElement {

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 
 import type { SelectionOption } from '@app/components/selection';
-import { useAppSelector } from '@app/redux/hooks';
+import { useScreenSelector } from '@app/hooks/useScreenSelector';
 import type { Item } from '@data/schema';
 import { searchEntries } from '@data/search';
 
@@ -25,12 +25,12 @@ export interface ItemFilter {
 
 /** Searches the active items. `customLabel` adds one option before the categories. */
 export function useItemFilter(customLabel?: string): ItemFilter {
-  const categories = useAppSelector(selectUsedCategories);
+  const categories = useScreenSelector(selectUsedCategories);
   const [query, setQuery] = useState('');
   const [value, selectValue] = useState(ALL_VALUE);
   const categoryId = categories.find(({ id }) => id === value)?.id;
   const isCustomSelected = value === CUSTOM_VALUE;
-  const entries = useAppSelector(selectItemSearchEntries);
+  const entries = useScreenSelector(selectItemSearchEntries);
   const matchingItems = searchEntries(entries, useDeferredValue(query));
   const items = categoryId
     ? matchingItems.filter(item => item.categoryId === categoryId)

@@ -12,13 +12,13 @@ import { updateSettings } from '@data/settings';
 
 import { ArchivedItemsLink } from '../components/InventoryLinks';
 import { InventoryList } from '../components/InventoryList';
-import { selectActiveItems } from '../selectors';
+import { selectHasActiveItems } from '../selectors';
 
 export function InventoryScreen({
   navigation,
 }: ScreenProps<'Inventory'>): ReactElement {
   const applyRuleAction = useRuleAction();
-  const hasItems = useAppSelector(state => selectActiveItems(state).length > 0);
+  const hasItems = useAppSelector(selectHasActiveItems);
   const isGrid = useAppSelector(
     state => selectSettings(state).inventoryLayout === 'grid',
   );

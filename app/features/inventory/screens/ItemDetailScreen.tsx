@@ -4,6 +4,7 @@ import { HeaderButton } from '@app/components/HeaderButton';
 import { IconButton } from '@app/components/IconButton';
 import { Screen } from '@app/components/Screen';
 import { useActionMenu } from '@app/hooks/useActionMenu';
+import { useIsScrolled } from '@app/hooks/useIsScrolled';
 import { useLeaveWhenDeleted } from '@app/hooks/useLeaveWhenDeleted';
 import { useRuleAction } from '@app/hooks/useRuleAction';
 import type { ScreenProps } from '@app/navigation/types';
@@ -15,6 +16,9 @@ import type { Item } from '@data/schema';
 import { ItemDetailList } from '../components/ItemDetailList';
 import { useRestoreItem } from '../hooks/useRestoreItem';
 
+/** The scroll offset from which the header shows the item's name. */
+const TITLE_OFFSET = 160;
+
 export function ItemDetailScreen({
   navigation,
   route,
@@ -24,6 +28,7 @@ export function ItemDetailScreen({
   const showMenu = useActionMenu();
   const applyRuleAction = useRuleAction();
   const restoreItem = useRestoreItem();
+  const [isScrolled, handleScroll] = useIsScrolled(TITLE_OFFSET);
   useLeaveWhenDeleted(!item);
 
   if (!item) {
@@ -59,7 +64,7 @@ export function ItemDetailScreen({
 
   return (
     <Screen
-      title=""
+      title={isScrolled ? item.name : ''}
       headerRight={
         <>
           <IconButton
@@ -74,7 +79,7 @@ export function ItemDetailScreen({
         </>
       }
     >
-      <ItemDetailList item={item} />
+      <ItemDetailList item={item} onScroll={handleScroll} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { EmptyInventoryState } from '@app/features/inventory/components/EmptyInv
 import { ItemFilterBar } from '@app/features/inventory/components/ItemFilterBar';
 import { NoMatchesState } from '@app/features/inventory/components/NoMatchesState';
 import { useItemFilter } from '@app/features/inventory/hooks/useItemFilter';
-import { selectActiveItems } from '@app/features/inventory/selectors';
+import { selectHasActiveItems } from '@app/features/inventory/selectors';
 import { SelectableItemRow } from '@app/features/picker/components/SelectableItemRow';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
@@ -45,7 +45,7 @@ export function KitEntryList({
   const { formatNumber } = useFormatter();
   const filter = useItemFilter();
   const itemsById = useAppSelector(selectItemsById);
-  const hasItems = useAppSelector(selectActiveItems).length > 0;
+  const hasItems = useAppSelector(selectHasActiveItems);
   const [segment, setSegment] = useState<Segment>(
     entries.length > 0 ? 'contents' : 'inventory',
   );
@@ -102,16 +102,17 @@ export function KitEntryList({
           qty={qtyByItemId.get(item.id)}
           isDimmed={item.archived}
           onChange={qty => onChange(setEntryQty(entries, item.id, qty))}
-        >
-          {item.archived ? (
-            <StatusText tone="warning" text="Archived, so events skip it" />
-          ) : (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-            >{`${formatNumber(item.totalQty)} owned`}</AppText>
-          )}
-        </SelectableItemRow>
+          caption={
+            item.archived ? (
+              <StatusText tone="warning" text="Archived, so events skip it" />
+            ) : (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+              >{`${formatNumber(item.totalQty)} owned`}</AppText>
+            )
+          }
+        />
       )}
       ListHeaderComponent={
         <>

@@ -88,7 +88,7 @@ export function KitEditorScreen({
             <GroupedSection>
               <TextField
                 label="Name"
-                placeholder="Ceremony for 60"
+                placeholder="Required"
                 enterKeyHint="done"
                 value={kit.name}
                 error={editor.getError('name')}

@@ -14,7 +14,8 @@ interface CheckboxRowProps {
   isDimmed?: boolean;
   isDisabled?: boolean;
   stepper?: ReactNode;
-  /** Caption lines below the title. */
+  caption?: ReactNode;
+  /** Further lines below the caption. */
   children?: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function CheckboxRow({
   isDimmed = false,
   isDisabled = false,
   stepper,
+  caption,
   children,
 }: CheckboxRowProps): ReactElement {
   const { triggerHaptic } = useServices();
@@ -49,6 +51,7 @@ export function CheckboxRow({
         />
       }
       stepper={stepper}
+      caption={caption}
       touchableProps={{
         role: 'checkbox',
         'aria-checked': isChecked,

@@ -2,26 +2,36 @@ import type { ReactElement } from 'react';
 
 import { StatusText } from '@app/components/StatusText';
 import { AvailabilityCaption } from '@app/features/availability/components/AvailabilityCaption';
+import { AvailabilityDetails } from '@app/features/availability/components/AvailabilityDetails';
 import { useFormatter } from '@app/hooks/useFormatter';
 import type { Item } from '@data/schema';
 
 import type { EventSelection } from '../hooks/useEventSelection';
 import { SelectableItemRow } from './SelectableItemRow';
 
-interface PickerItemRowProps {
+interface PickerItemRowProps extends Pick<
+  EventSelection,
+  'stock' | 'setItemQty'
+> {
   item: Item;
-  selection: EventSelection;
+  /** Undefined while the item is not selected. */
+  qty: number | undefined;
 }
 
 export function PickerItemRow({
   item,
-  selection,
+  qty,
+  stock,
+  setItemQty,
 }: PickerItemRowProps): ReactElement {
   const { formatNumber } = useFormatter();
-  const { stock, qtyByItemId, setItemQty } = selection;
   const availability = stock.lookUpAvailability(item);
   const lineQty = stock.getLineQty(item.id);
-  const qty = qtyByItemId.get(item.id);
+  const availabilityProps = {
+    item,
+    availability,
+    requiredQty: lineQty + (qty ?? 0),
+  };
 
   return (
     <SelectableItemRow
@@ -29,12 +39,9 @@ export function PickerItemRow({
       qty={qty}
       isDimmed={availability.freeQty === 0}
       onChange={newQty => setItemQty(item.id, newQty)}
+      caption={<AvailabilityCaption {...availabilityProps} />}
     >
-      <AvailabilityCaption
-        item={item}
-        availability={availability}
-        requiredQty={lineQty + (qty ?? 0)}
-      />
+      <AvailabilityDetails {...availabilityProps} />
       {lineQty > 0 && (
         <StatusText
           tone="accent"

@@ -47,7 +47,12 @@ export function PickerList({
         isKit(record) ? (
           <PickerKitRow kit={record} selection={selection} />
         ) : (
-          <PickerItemRow item={record} selection={selection} />
+          <PickerItemRow
+            item={record}
+            qty={selection.qtyByItemId.get(record.id)}
+            stock={selection.stock}
+            setItemQty={selection.setItemQty}
+          />
         )
       }
       ListHeaderComponent={

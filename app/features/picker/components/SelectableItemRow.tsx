@@ -12,8 +12,9 @@ interface SelectableItemRowProps {
   qty: number | undefined;
   onChange: (qty: number | undefined) => void;
   isDimmed?: boolean;
-  /** Caption lines below the item's name. */
-  children: ReactNode;
+  caption: ReactNode;
+  /** Further lines below the caption. */
+  children?: ReactNode;
 }
 
 export function SelectableItemRow({
@@ -21,6 +22,7 @@ export function SelectableItemRow({
   qty,
   onChange,
   isDimmed,
+  caption,
   children,
 }: SelectableItemRowProps): ReactElement {
   const isSelected = qty !== undefined;
@@ -31,6 +33,7 @@ export function SelectableItemRow({
       picture={<ItemThumbnail item={item} />}
       isChecked={isSelected}
       isDimmed={isDimmed}
+      caption={caption}
       onToggle={() => onChange(isSelected ? undefined : 1)}
       stepper={
         isSelected &&

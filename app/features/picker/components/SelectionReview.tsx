@@ -55,7 +55,12 @@ export function SelectionReview({
         ]}
         renderItem={({ item, index }) => (
           <GroupedCell {...getCellPosition(index, items.length)}>
-            <PickerItemRow item={item} selection={selection} />
+            <PickerItemRow
+              item={item}
+              qty={selection.qtyByItemId.get(item.id)}
+              stock={selection.stock}
+              setItemQty={selection.setItemQty}
+            />
           </GroupedCell>
         )}
       />

@@ -56,6 +56,13 @@ export function useEventSelection(event: RentalEvent): EventSelection {
   const draftEntries = editor.values.entries;
   const qtyByItemId = sumQtyByItemId(draftEntries);
   const entries = draftEntries.filter(({ qty }) => qty > 0);
+  const { updateValues } = editor;
+
+  function setItemQty(itemId: string, qty: number | undefined): void {
+    updateValues(values => ({
+      entries: setEntryQty(values.entries, itemId, qty),
+    }));
+  }
 
   function isKitSelected(kit: Kit): boolean {
     return (
@@ -98,8 +105,7 @@ export function useEventSelection(event: RentalEvent): EventSelection {
     qtyByItemId,
     isKitSelected,
     toggleKit,
-    setItemQty: (itemId, qty) =>
-      editor.setValues({ entries: setEntryQty(draftEntries, itemId, qty) }),
+    setItemQty,
     clearEntries: () => {
       setKitIds([]);
       editor.setValues({ entries: [] });

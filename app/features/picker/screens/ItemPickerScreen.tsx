@@ -7,7 +7,7 @@ import { MissingRecordScreen } from '@app/components/MissingRecordScreen';
 import { Screen } from '@app/components/Screen';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { EmptyInventoryState } from '@app/features/inventory/components/EmptyInventoryState';
-import { selectActiveItems } from '@app/features/inventory/selectors';
+import { selectHasActiveItems } from '@app/features/inventory/selectors';
 import { useGoBack } from '@app/hooks/useGoBack';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
@@ -22,7 +22,7 @@ function ItemPicker({ event }: { event: RentalEvent }): ReactElement {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const selection = useEventSelection(event);
-  const hasItems = useAppSelector(selectActiveItems).length > 0;
+  const hasItems = useAppSelector(selectHasActiveItems);
 
   const screenProps = {
     title: 'Add items',

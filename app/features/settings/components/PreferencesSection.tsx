@@ -25,7 +25,7 @@ export function PreferencesSection(): ReactElement {
   return (
     <GroupedSection
       title="Preferences"
-      footer="A new currency doesn’t convert your values. High quality photos show more detail and take about twice the space."
+      footer="High quality photos take about twice the space."
     >
       <PickerRow
         label="Currency"

@@ -1,17 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@app/components/AppText';
-import { Button } from '@app/components/Button';
 import { SPACING } from '@app/theme/tokens';
 
-const MAX_UNCOLLAPSED_LENGTH = 300;
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+const MAX_UNCOLLAPSED_LENGTH = 160;
 const COLLAPSED_LINE_COUNT = 3;
 
-/** Collapses a long note, which would push the availability out of view. */
+/** Collapses a long note, which would push the rest of the screen out of view. */
 export function CollapsibleNote({ text }: { text: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const isLong = text.length > MAX_UNCOLLAPSED_LENGTH;
+  const isLong =
+    text.length > MAX_UNCOLLAPSED_LENGTH ||
+    text.split('\n').length > COLLAPSED_LINE_COUNT;
   return (
     <View>
       <AppText

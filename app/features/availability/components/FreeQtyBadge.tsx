@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@app/components/AppText';
+import { useFormatter } from '@app/hooks/useFormatter';
+import {
+  COMPACT_FONT_SCALE,
+  getTint,
+  RADII,
+  SPACING,
+  type Tone,
+} from '@app/theme/tokens';
+import { usePalette } from '@app/theme/usePalette';
+import type { Availability } from '@data/availability';
+
+function getTone({ freeQty, conflictingEventIds }: Availability): Tone {
+  if (freeQty === 0) {
+    return 'danger';
+  }
+  return conflictingEventIds.length > 0 ? 'warning' : 'success';
+}
+
+/** The free quantity, or the shortage as a negative number. The caller labels it. */
+export function FreeQtyBadge({
+  availability,
+}: {
+  availability: Availability;
+}): ReactElement {
+  const palette = usePalette();
+  const { formatNumber } = useFormatter();
+  const { freeQty, shortageQty } = availability;
+  const tone = getTone(availability);
+  return (
+    <View
+      aria-hidden
+      style={[styles.badge, { backgroundColor: getTint(palette, tone) }]}
+    >
+      <AppText
+        variant="label"
+        color={tone}
+        isTabular
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {shortageQty > 0
+          ? `−${formatNumber(shortageQty)}`
+          : formatNumber(freeQty)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    minWidth: 42,
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+  },
+});

@@ -90,6 +90,6 @@ test.describe('the PDF endpoint', () => {
       data: { ...pageFormat, html: 'Packing list' },
     });
 
-    await expect(response).not.toBeOK();
+    expect(response.status()).toBe(403);
   });
 });

@@ -55,7 +55,6 @@ export async function fillField(page: Page, label: Name, text: string) {
 export async function fillSearch(page: Page, query: string) {
   const searchBox = page.getByRole('searchbox');
   await searchBox.click();
-  await waitForLayout(page);
   await searchBox.fill(query);
 }
 
@@ -82,19 +81,6 @@ export async function scrollBy(page: Page, distance: number) {
   // The left margin has no control that would consume the wheel event.
   await page.mouse.move(8, 450);
   await page.mouse.wheel(0, distance);
-}
-
-/**
- * Waits for pending `onLayout` events. react-native-web delivers them on a
- * timer, and FlashList throws on one for a row that has since been removed.
- */
-export async function waitForLayout(page: Page) {
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(resolve =>
-      requestIdleCallback(resolve, { timeout: 500 }),
-    );
-  });
 }
 
 /** Covers a screen or sheet animation, which exposes no completion event. */

@@ -3,7 +3,7 @@ import type { Formatter } from '../formatter';
 import { CONDITION_LABELS } from '../labels';
 import type { ReturnCondition } from '../schema';
 import { html, type Markup } from './html';
-import { LAYOUT } from './styles';
+import { LAYOUT } from './layout';
 import type { Metric, TableColumn } from './types';
 
 export function listConditionColumns(

@@ -12,9 +12,10 @@ import {
   listConditionMetrics,
   renderConditionCells,
 } from './conditions';
-import { renderEvidence } from './evidence';
+import { buildEvidence } from './evidence';
 import { html, type Markup } from './html';
-import { buildItemRow, buildTotalRow } from './table';
+import { buildFootnote } from './notes';
+import { buildItemRow, buildTable, buildTotalRow } from './table';
 import type {
   Block,
   ReportContent,
@@ -24,7 +25,8 @@ import type {
   TableColumn,
 } from './types';
 
-const PHOTO_COLUMN_COUNT = 2;
+/** In CSS pixels. Two fit across a page, and three down it. */
+const PHOTO_WIDTH = 288;
 
 const COLUMNS: TableColumn[] = [
   { label: 'Item' },
@@ -85,10 +87,10 @@ function buildRow(line: EventLine, input: ReportInput): Block {
   );
 }
 
-function renderFootnote(
+function describeTotal(
   unvaluedCount: number,
   { event, formatter }: ReportInput,
-): Markup {
+): string {
   const totals = getEventTotals(event);
   const uncountedQty = totals.qty - getCountedQty(totals);
   const sentences = [
@@ -99,9 +101,7 @@ function renderFootnote(
       `${formatter.formatCount(uncountedQty, 'unit is', 'units are')} not counted yet.`,
     'This report is a record, not an invoice.',
   ];
-  return html`<p class="label footnote">
-    ${sentences.filter(Boolean).join(' ')}
-  </p>`;
+  return sentences.filter(Boolean).join(' ');
 }
 
 function buildContent(input: ReportInput): ReportContent {
@@ -125,17 +125,22 @@ function buildContent(input: ReportInput): ReportContent {
       ...listConditionMetrics(totals, CONDITIONS, formatter),
       { label: 'Replacement value', value: totalText },
     ],
-    table: {
-      columns: COLUMNS,
-      groups: [{ rows: lines.map(line => buildRow(line, input)) }],
-      footer: buildTotalRow(
-        html`<td>Total</td>
-          ${renderConditionCells(totals, CONDITIONS, formatter)}
-          <td colspan="2">${totalText}</td>`,
+    blocks: [
+      ...buildTable(
+        {
+          columns: COLUMNS,
+          groups: [{ rows: lines.map(line => buildRow(line, input)) }],
+          totalRow: buildTotalRow(
+            html`<td>Total</td>
+              ${renderConditionCells(totals, CONDITIONS, formatter)}
+              <td colspan="2">${totalText}</td>`,
+          ),
+        },
+        input.pageFormat,
       ),
-    },
-    appendix: html`${renderFootnote(unvaluedCount, input)}
-    ${renderEvidence(lines, PHOTO_COLUMN_COUNT, input)}`,
+      buildFootnote(describeTotal(unvaluedCount, input), input.pageFormat),
+      ...buildEvidence(lines, PHOTO_WIDTH, input),
+    ],
   };
 }
 

@@ -12,11 +12,11 @@ import {
   renderConditionCells,
 } from './conditions';
 import { describeShortDelivery } from './delivery';
-import { renderEvidence } from './evidence';
+import { buildEvidence } from './evidence';
 import { html } from './html';
-import { renderEventNotes } from './notes';
-import { LAYOUT } from './styles';
-import { buildItemRow, buildTotalRow } from './table';
+import { LAYOUT } from './layout';
+import { buildEventNotes } from './notes';
+import { buildItemRow, buildTable, buildTotalRow } from './table';
 import type {
   Block,
   ReportContent,
@@ -25,7 +25,8 @@ import type {
   TableColumn,
 } from './types';
 
-const PHOTO_COLUMN_COUNT = 4;
+/** In CSS pixels. Four fit across a page. */
+const PHOTO_WIDTH = 156;
 
 const COLUMNS: TableColumn[] = [
   { label: 'Item' },
@@ -68,22 +69,27 @@ function buildContent(input: ReportInput): ReportContent {
       { label: 'Loaded', value: loadedText },
       ...listConditionMetrics(totals, RETURN_CONDITIONS, formatter),
     ],
-    table: {
-      columns: COLUMNS,
-      groups: [{ rows: event.lines.map(line => buildRow(line, input)) }],
-      footer: buildTotalRow(
-        html`<td>Total</td>
-          <td>${plannedText}</td>
-          <td>${loadedText}</td>
-          ${renderConditionCells(totals, RETURN_CONDITIONS, formatter)}`,
+    blocks: [
+      ...buildEventNotes(input),
+      ...buildTable(
+        {
+          columns: COLUMNS,
+          groups: [{ rows: event.lines.map(line => buildRow(line, input)) }],
+          totalRow: buildTotalRow(
+            html`<td>Total</td>
+              <td>${plannedText}</td>
+              <td>${loadedText}</td>
+              ${renderConditionCells(totals, RETURN_CONDITIONS, formatter)}`,
+          ),
+        },
+        input.pageFormat,
       ),
-    },
-    appendix: html`${renderEventNotes(event.notes)}
-    ${renderEvidence(event.lines, PHOTO_COLUMN_COUNT, input)}`,
+      ...buildEvidence(event.lines, PHOTO_WIDTH, input),
+    ],
   };
 }
 
-/** Every line with its counts, then the notes and evidence. */
+/** The event's notes, every line with its counts, and the evidence. */
 export const EVENT_RECORD: ReportTemplate = {
   imageEdge: 400,
   listPhotos: ({ event }) => event.lines.flatMap(line => line.photos),

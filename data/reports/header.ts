@@ -3,8 +3,9 @@ import { STATUS_LABELS } from '../labels';
 import type { RentalEvent } from '../schema';
 import { html, type Markup } from './html';
 import { renderImage } from './images';
+import { estimateTextHeight, LAYOUT, TEXT_STYLES } from './layout';
 import { getContentSize } from './pageFormat';
-import { estimateTextHeight, LAYOUT, TEXT_STYLES } from './styles';
+import { joinBlocks } from './pagination';
 import type { Block, Metric, ReportInput } from './types';
 
 interface Detail {
@@ -46,7 +47,7 @@ function buildLetterhead(title: string, input: ReportInput): Block {
   const isBranded = businessName !== '' || logo !== undefined;
 
   return {
-    height: Math.max(LAYOUT.logoHeight, nameHeight) + LAYOUT.columnGap,
+    height: Math.max(LAYOUT.logoHeight, nameHeight) + LAYOUT.groupGap + 2,
     markup: html`<header class="columns letterhead">
       ${logo && renderImage(logo, 'Logo', { width: LAYOUT.logoWidth, height: LAYOUT.logoHeight })}
       ${isBranded && html`<div class="fill heading"><bdi>${businessName}</bdi></div>`}
@@ -78,7 +79,8 @@ function buildEventSummary({
 
   return {
     height:
-      LAYOUT.sectionGap +
+      LAYOUT.columnGap +
+      LAYOUT.paragraphGap +
       estimateTextHeight(event.name, TEXT_STYLES.title, width) +
       Math.max(...detailHeights),
     markup: html`<h1><bdi>${event.name}</bdi></h1>
@@ -101,21 +103,22 @@ function renderMetric({ label, value, condition }: Metric): Markup {
   </div>`;
 }
 
-/** Builds everything above the table on the first page. */
+function buildMetrics(metrics: Metric[]): Block {
+  return {
+    height: LAYOUT.columnGap + LAYOUT.metricHeight,
+    markup: html`<div class="metrics">${metrics.map(renderMetric)}</div>`,
+  };
+}
+
+/** Builds the top of the first page. */
 export function buildHeader(
   title: string,
   metrics: Metric[],
   input: ReportInput,
 ): Block {
-  const letterhead = buildLetterhead(title, input);
-  const summary = buildEventSummary(input);
-  return {
-    height:
-      letterhead.height +
-      summary.height +
-      LAYOUT.metricHeight +
-      2 * LAYOUT.sectionGap,
-    markup: html`${letterhead.markup}${summary.markup}
-      <div class="metrics">${metrics.map(renderMetric)}</div>`,
-  };
+  return joinBlocks(
+    buildLetterhead(title, input),
+    buildEventSummary(input),
+    metrics.length > 0 && buildMetrics(metrics),
+  );
 }

@@ -1,20 +1,39 @@
-import { html, type Markup } from './html';
+import { html } from './html';
+import { estimateTextHeight, LAYOUT, TEXT_STYLES } from './layout';
+import { getContentSize, type PageFormat } from './pageFormat';
+import { addHeading } from './pagination';
+import type { Block, ReportInput } from './types';
 
-/** Renders one paragraph per line of `note`, each in its own text direction. */
-export function renderNote(note = ''): Markup[] {
-  return note
+/** Builds one paragraph per line of `note`, each in its own text direction. */
+export function buildParagraphs(
+  note: string | undefined,
+  width: number,
+): Block[] {
+  return (note ?? '')
     .split('\n')
     .filter(line => line.trim() !== '')
-    .map(line => html`<p class="note" dir="auto">${line}</p>`);
+    .map(line => ({
+      height:
+        estimateTextHeight(line, TEXT_STYLES.body, width) + LAYOUT.paragraphGap,
+      markup: html`<p dir="auto">${line}</p>`,
+    }));
 }
 
-export function renderEventNotes(notes: string | undefined): Markup {
-  const [firstParagraph, ...laterParagraphs] = renderNote(notes);
-  return firstParagraph
-    ? html`<div class="unbroken">
-          <h2>Notes</h2>
-          ${firstParagraph}
-        </div>
-        ${laterParagraphs}`
-    : html``;
+export function buildEventNotes({ event, pageFormat }: ReportInput): Block[] {
+  return addHeading(
+    buildParagraphs(event.notes, getContentSize(pageFormat).width),
+    {
+      height: LAYOUT.groupGap + TEXT_STYLES.small.lineHeight,
+      markup: html`<div class="label notes-label">Notes</div>`,
+    },
+  );
+}
+
+export function buildFootnote(text: string, pageFormat: PageFormat): Block {
+  const { width } = getContentSize(pageFormat);
+  return {
+    height:
+      LAYOUT.groupGap + estimateTextHeight(text, TEXT_STYLES.small, width),
+    markup: html`<div class="label footnote">${text}</div>`,
+  };
 }

@@ -3,9 +3,9 @@ import { getLineName, groupLinesByLocation } from '../events/lineDetails';
 import type { EventLine, Photo } from '../schema';
 import { describeShortDelivery } from './delivery';
 import { html, type Markup } from './html';
-import { renderEventNotes } from './notes';
-import { LAYOUT } from './styles';
-import { buildItemRow } from './table';
+import { LAYOUT } from './layout';
+import { buildEventNotes } from './notes';
+import { buildItemRow, buildTable, buildTotalRow } from './table';
 import type {
   Block,
   ReportContent,
@@ -21,6 +21,14 @@ const COLUMNS: TableColumn[] = [
   { label: 'Loaded', width: LAYOUT.countColumnWidth },
   { label: 'Returned', width: LAYOUT.countColumnWidth },
 ];
+
+/** A box, drawn with strokes, which print even where backgrounds do not. */
+const PLACEHOLDER_THUMBNAIL = html`<svg
+  class="thumbnail placeholder"
+  viewBox="0 0 32 32"
+>
+  <path d="M16 8l7 4v8l-7 4-7-4v-8zM9 12l7 4 7-4M16 16v8" />
+</svg>`;
 
 function getCoverPhoto(
   line: EventLine,
@@ -40,14 +48,14 @@ function renderThumbnail(line: EventLine, input: ReportInput): Markup {
         width="${LAYOUT.thumbnailSize}"
         height="${LAYOUT.thumbnailSize}"
       />`
-    : html`<div class="thumbnail"></div>`;
+    : PLACEHOLDER_THUMBNAIL;
 }
 
-function renderTickCell(line: EventLine, completedQty: number): Markup {
+function renderCheckboxCell(line: EventLine, completedQty: number): Markup {
   return line.qty === 0
     ? html`<td class="muted">–</td>`
     : html`<td>
-        <span class="tick-box good">${completedQty === line.qty && '✓'}</span>
+        <span class="checkbox good">${completedQty === line.qty && '✓'}</span>
       </td>`;
 }
 
@@ -62,8 +70,8 @@ function buildRow(line: EventLine, input: ReportInput): Block {
         : describeShortDelivery(line, formatter),
       thumbnail: renderThumbnail(line, input),
       cells: html`<td><b>${formatter.formatNumber(line.qty)}</b></td>
-        ${renderTickCell(line, line.loadedQty)}
-        ${renderTickCell(line, getReturnedQty(line))}`,
+        ${renderCheckboxCell(line, line.loadedQty)}
+        ${renderCheckboxCell(line, getReturnedQty(line))}`,
     },
     COLUMNS,
     pageFormat,
@@ -75,26 +83,29 @@ function getReturnedQty(line: EventLine): number {
 }
 
 function buildContent(input: ReportInput): ReportContent {
-  const { event, itemsById, formatter } = input;
+  const { event, itemsById, formatter, pageFormat } = input;
   const totals = getEventTotals(event);
   const groups = groupLinesByLocation(event.lines, itemsById);
   const fallbackTitle = groups.length > 1 ? 'No location' : undefined;
 
-  return {
-    metrics: [
-      { label: 'Items', value: formatter.formatNumber(event.lines.length) },
-      { label: 'Units', value: formatter.formatNumber(totals.qty) },
-      { label: 'Loaded', value: formatter.formatNumber(totals.loadedQty) },
-    ],
-    table: {
+  const table = buildTable(
+    {
       columns: COLUMNS,
       groups: groups.map(({ location, lines }) => ({
         title: location ?? fallbackTitle,
         rows: lines.map(line => buildRow(line, input)),
       })),
+      totalRow: buildTotalRow(
+        html`<td>
+            Total of ${formatter.formatCount(event.lines.length, 'item')}
+          </td>
+          <td>${formatter.formatNumber(totals.qty)}</td>
+          <td colspan="2"></td>`,
+      ),
     },
-    appendix: renderEventNotes(event.notes),
-  };
+    pageFormat,
+  );
+  return { metrics: [], blocks: [...buildEventNotes(input), ...table] };
 }
 
 /** A checklist for the crew, in the order of the storage locations. */

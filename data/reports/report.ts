@@ -5,9 +5,9 @@ import { buildHeader } from './header';
 import { html } from './html';
 import { limitImageEdge } from './images';
 import { PACKING_LIST } from './packingList';
+import { renderPages } from './pagination';
 import { REPORT_TITLES, type ReportKind } from './reportKind';
 import { renderStyles } from './styles';
-import { renderTable } from './table';
 import type { ReportInput, ReportSubject, ReportTemplate } from './types';
 
 const TEMPLATES: Record<ReportKind, ReportTemplate> = {
@@ -28,13 +28,12 @@ export function getReportPhotos(
 
 export function buildReportHtml(kind: ReportKind, input: ReportInput): string {
   const title = REPORT_TITLES[kind];
-  const { metrics, table, appendix } = TEMPLATES[kind].buildContent(input);
-  const header = buildHeader(title, metrics, input);
-  const tablePages = renderTable(table, {
-    firstPageOffset: header.height,
-    runningTitle: html`${title} · <bdi>${input.event.name}</bdi>`,
-    pageFormat: input.pageFormat,
-  });
+  const { metrics, blocks } = TEMPLATES[kind].buildContent(input);
+  const pages = renderPages(
+    [buildHeader(title, metrics, input), ...blocks],
+    html`${title} · <bdi>${input.event.name}</bdi>`,
+    input.pageFormat,
+  );
 
   return html`<!doctype html>
     <html lang="en">
@@ -50,7 +49,7 @@ export function buildReportHtml(kind: ReportKind, input: ReportInput): string {
         </style>
       </head>
       <body>
-        ${header.markup} ${tablePages} ${appendix}
+        ${pages}
       </body>
     </html>`.toString();
 }

@@ -1,41 +1,7 @@
 import { css, type Markup } from './html';
+import { LAYOUT, TEXT_STYLES, type TextStyle } from './layout';
 import { getContentSize } from './pageFormat';
-import { estimateLineCount } from './textMetrics';
 import type { ReportInput } from './types';
-
-interface TextStyle {
-  fontSize: number;
-  lineHeight: number;
-}
-
-/** In CSS pixels. Pagination computes heights from these and from `LAYOUT`. */
-export const TEXT_STYLES = {
-  title: { fontSize: 26, lineHeight: 32 },
-  heading: { fontSize: 17, lineHeight: 22 },
-  body: { fontSize: 13, lineHeight: 18 },
-  small: { fontSize: 11, lineHeight: 16 },
-} satisfies Record<string, TextStyle>;
-
-export const LAYOUT = {
-  sectionGap: 20,
-  columnGap: 16,
-  cellPadding: 6,
-  countColumnWidth: 72,
-  logoHeight: 56,
-  logoWidth: 150,
-  reportTitleWidth: 210,
-  metricHeight: 62,
-  tableHeaderHeight: 30,
-  thumbnailSize: 36,
-};
-
-export function estimateTextHeight(
-  text: string,
-  { fontSize, lineHeight }: TextStyle,
-  width: number,
-): number {
-  return estimateLineCount(text, fontSize, width) * lineHeight;
-}
 
 function renderFont({ fontSize, lineHeight }: TextStyle): string {
   return `font-size: ${fontSize}px; line-height: ${lineHeight}px`;
@@ -64,7 +30,7 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
       flex: none;
     }
     h1 {
-      margin: ${LAYOUT.sectionGap}px 0 8px;
+      padding: ${LAYOUT.columnGap}px 0 ${LAYOUT.paragraphGap}px;
       ${renderFont(TEXT_STYLES.title)};
       letter-spacing: -0.5px;
     }
@@ -74,12 +40,20 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
       font-weight: 700;
     }
     h2 {
-      padding: 28px 0 8px;
+      padding-top: ${LAYOUT.sectionGap}px;
     }
     h3 {
-      font-size: 14px;
+      ${renderFont(TEXT_STYLES.subheading)};
     }
-    .small,
+    p,
+    .evidence-title {
+      padding-bottom: ${LAYOUT.paragraphGap}px;
+    }
+    hr {
+      height: ${LAYOUT.groupGap + 1}px;
+      border: 0;
+      border-bottom: 1px solid ${colors.separator};
+    }
     .label,
     th,
     figcaption {
@@ -121,7 +95,7 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
     }
     .letterhead {
       align-items: center;
-      padding-bottom: ${LAYOUT.columnGap}px;
+      padding-bottom: ${LAYOUT.groupGap}px;
       border-bottom: 2px solid ${colors.accent};
     }
     .report-title {
@@ -131,12 +105,12 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
     .metrics {
       display: flex;
       gap: 8px;
-      margin: ${LAYOUT.sectionGap}px 0;
+      padding-top: ${LAYOUT.columnGap}px;
     }
     .metric {
       flex: 1 1 auto;
       height: ${LAYOUT.metricHeight}px;
-      padding: 10px 14px;
+      padding: 8px 14px;
       border-radius: 10px;
       background: ${colors.background};
       white-space: nowrap;
@@ -146,6 +120,9 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
       line-height: 26px;
     }
     .running-title {
+      height: ${LAYOUT.runningTitleHeight}px;
+    }
+    .running-title .fill {
       overflow: hidden;
       white-space: nowrap;
       text-overflow: ellipsis;
@@ -155,14 +132,13 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
       border-spacing: 0;
       table-layout: fixed;
     }
-    tr {
-      break-inside: avoid;
-    }
     th {
       height: ${LAYOUT.tableHeaderHeight}px;
       border-bottom: 1px solid ${colors.textPrimary};
+      padding-bottom: ${LAYOUT.cellPadding}px;
       font-weight: 600;
       text-align: right;
+      vertical-align: bottom;
     }
     td {
       padding: ${LAYOUT.cellPadding}px 0;
@@ -174,8 +150,13 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
     td:first-child {
       text-align: left;
     }
-    .group td {
-      padding-top: ${LAYOUT.columnGap}px;
+    .group-title,
+    .notes-label,
+    .footnote,
+    .evidence-row {
+      padding-top: ${LAYOUT.groupGap}px;
+    }
+    .group-title {
       font-weight: 700;
     }
     .total td {
@@ -195,7 +176,13 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
       background: ${colors.background};
       object-fit: cover;
     }
-    .tick-box {
+    .placeholder {
+      fill: none;
+      stroke: ${colors.textSecondary};
+      stroke-width: 1.25;
+      stroke-linejoin: round;
+    }
+    .checkbox {
       display: inline-block;
       width: 20px;
       height: 20px;
@@ -206,31 +193,22 @@ export function renderStyles({ colors, pageFormat }: ReportInput): Markup {
       text-align: center;
       vertical-align: middle;
     }
-    .note {
-      margin-top: 4px;
-    }
-    .footnote {
-      margin-top: 8px;
-    }
-    .evidence {
-      margin-bottom: 16px;
-    }
-    .evidence-title {
-      align-items: baseline;
-      padding-top: 12px;
-      border-top: 1px solid ${colors.separator};
-    }
-    .photo-row {
-      padding-top: 10px;
+    .evidence-title b {
+      display: inline-block;
+      margin-right: ${LAYOUT.groupGap}px;
     }
     figure {
       flex: none;
+    }
+    .photo-date {
+      font-size: 10px;
+      white-space: nowrap;
     }
     .frame {
       display: flex;
       align-items: center;
       justify-content: center;
-      margin-bottom: 5px;
+      margin-bottom: ${LAYOUT.paragraphGap}px;
       overflow: hidden;
       border-radius: 8px;
       background: ${colors.background};

@@ -1,11 +1,17 @@
 import { html, type HtmlContent, type Markup } from './html';
+import { estimateTextHeight, LAYOUT, TEXT_STYLES } from './layout';
+import { buildFootnote } from './notes';
 import { getContentSize, type PageFormat } from './pageFormat';
-import { estimateTextHeight, LAYOUT, TEXT_STYLES } from './styles';
-import type { Block, Table, TableColumn } from './types';
+import { addHeading, joinBlocks } from './pagination';
+import type { Block, TableColumn } from './types';
 
-/** Left free on each page, for fonts that are wider than the estimate. */
-const PAGE_RESERVE_HEIGHT = 44;
 const ROW_INSET = 2 * LAYOUT.cellPadding + 1;
+
+interface Table {
+  columns: TableColumn[];
+  groups: { title?: string; rows: Block[] }[];
+  totalRow: Block;
+}
 
 interface RowContent {
   name: string;
@@ -56,108 +62,55 @@ export function buildTotalRow(cells: HtmlContent): Block {
   };
 }
 
-function buildGroupRow(
-  title: string,
-  columnCount: number,
-  width: number,
-): Block {
+function buildHeaderRow(columns: TableColumn[]): Block {
   return {
-    height:
-      estimateTextHeight(title, TEXT_STYLES.body, width) +
-      LAYOUT.columnGap +
-      LAYOUT.cellPadding +
-      1,
-    markup: html`<tr class="group">
-      <td class="accent" colspan="${columnCount}"><bdi>${title}</bdi></td>
+    height: LAYOUT.tableHeaderHeight,
+    markup: html`<tr>
+      ${columns.map(({ label }) => html`<th>${label}</th>`)}
     </tr>`,
   };
 }
 
-/**
- * Splits the rows into pages, because iOS neither repeats `<thead>` nor keeps
- * a row whole. A group's title and the footer stay with their adjacent row.
- */
-function paginateRows(
-  { columns, groups, footer }: Table,
-  firstPageOffset: number,
+function buildGroupTitle(title: string, pageFormat: PageFormat): Block {
+  const { width } = getContentSize(pageFormat);
+  return {
+    height:
+      LAYOUT.groupGap + estimateTextHeight(title, TEXT_STYLES.body, width),
+    markup: html`<div class="group-title accent"><bdi>${title}</bdi></div>`,
+  };
+}
+
+/** Each row is a table of its own, so that a page can end after any row. */
+function wrapRow({ markup, height }: Block, columns: TableColumn[]): Block {
+  return {
+    height,
+    markup: html`<table>
+      ${columns.map(({ width }) => html`<col width="${width}" />`)} ${markup}
+    </table>`,
+  };
+}
+
+/** Repeats the header on each page, and keeps the total with the last row. */
+export function buildTable(
+  { columns, groups, totalRow }: Table,
   pageFormat: PageFormat,
-): Block[][] {
-  const { width, height } = getContentSize(pageFormat);
-  const pageCapacity = height - LAYOUT.tableHeaderHeight - PAGE_RESERVE_HEIGHT;
+): Block[] {
   const lastRow = groups.at(-1)?.rows.at(-1);
-  const fullPages: Block[][] = [];
-  let page: Block[] = [];
-  let usedHeight = firstPageOffset;
-
-  for (const { title, rows } of groups) {
-    for (const [rowIndex, row] of rows.entries()) {
-      const blocks = row === lastRow && footer ? [row, footer] : [row];
-      if (title && rowIndex === 0) {
-        blocks.unshift(buildGroupRow(title, columns.length, width));
-      }
-      if (page.length > 0 && usedHeight + sumHeights(blocks) > pageCapacity) {
-        fullPages.push(page);
-        page = [];
-        usedHeight = TEXT_STYLES.small.lineHeight;
-        if (title && rowIndex > 0) {
-          blocks.unshift(
-            buildGroupRow(`${title} (continued)`, columns.length, width),
-          );
-        }
-      }
-      page.push(...blocks);
-      usedHeight += sumHeights(blocks);
-    }
+  if (!lastRow) {
+    return [buildFootnote('No items to list.', pageFormat)];
   }
-  return [...fullPages, page];
-}
-
-function sumHeights(blocks: Block[]): number {
-  return blocks.reduce((sum, block) => sum + block.height, 0);
-}
-
-function renderTablePage(columns: TableColumn[], rows: Block[]): Markup {
-  return html`<table>
-    <thead>
-      <tr>
-        ${columns.map(({ label, width }) => html`<th width="${width}">${label}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows.map(row => row.markup)}
-    </tbody>
-  </table>`;
-}
-
-interface TableOptions {
-  /** The height of the content above the table on the first page. */
-  firstPageOffset: number;
-  /** Names the document at the top of each later page. */
-  runningTitle: Markup;
-  pageFormat: PageFormat;
-}
-
-export function renderTable(
-  table: Table,
-  { firstPageOffset, runningTitle, pageFormat }: TableOptions,
-): Markup {
-  const [firstPage = [], ...laterPages] = paginateRows(
-    table,
-    firstPageOffset,
-    pageFormat,
-  );
-  if (firstPage.length === 0) {
-    return html`<p class="muted">No items to list.</p>`;
-  }
-  return html`${renderTablePage(table.columns, firstPage)}
-  ${laterPages.map(
-    (rows, index) =>
-      html`<section class="new-page">
-        <div class="columns label">
-          <div class="fill running-title">${runningTitle}</div>
-          <div>Item list, ${index + 2} of ${laterPages.length + 1}</div>
-        </div>
-        ${renderTablePage(table.columns, rows)}
-      </section>`,
-  )}`;
+  const blocks = groups.flatMap(({ title, rows }) => {
+    const rowBlocks = rows.map(row =>
+      wrapRow(joinBlocks(row, row === lastRow && totalRow), columns),
+    );
+    return title
+      ? addHeading(
+          rowBlocks,
+          buildGroupTitle(title, pageFormat),
+          buildGroupTitle(`${title} (continued)`, pageFormat),
+        )
+      : rowBlocks;
+  });
+  const header = wrapRow(buildHeaderRow(columns), columns);
+  return addHeading(blocks, header, header);
 }

@@ -10,7 +10,7 @@ export interface EmbeddedImage {
   height: number;
 }
 
-/** Hex colours. */
+/** Hex colors. */
 type ReportColors = Record<
   | 'textPrimary'
   | 'textSecondary'
@@ -41,10 +41,12 @@ export interface ReportInput extends ReportSubject {
   colors: ReportColors;
 }
 
-/** Markup with an estimate of its height in CSS pixels, for pagination. */
+/** Markup that stays on one page, with an estimate of its height in CSS pixels. */
 export interface Block {
   markup: Markup;
   height: number;
+  /** Rendered above the block when it starts a page. */
+  continuedHeading?: Block;
 }
 
 /** A headline number above a report's table. */
@@ -60,22 +62,10 @@ export interface TableColumn {
   width?: number;
 }
 
-interface TableGroup {
-  title?: string;
-  rows: Block[];
-}
-
-export interface Table {
-  columns: TableColumn[];
-  groups: TableGroup[];
-  footer?: Block;
-}
-
 export interface ReportContent {
   metrics: Metric[];
-  table: Table;
-  /** Follows the table and flows across pages. */
-  appendix: Markup;
+  /** Everything below the header. */
+  blocks: Block[];
 }
 
 /** What distinguishes one kind of report from the others. */

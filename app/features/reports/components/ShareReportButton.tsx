@@ -4,6 +4,8 @@ import { Button } from '@app/components/Button';
 import { useExclusiveTask } from '@app/hooks/useExclusiveTask';
 import { useServices } from '@app/services/ServicesContext';
 
+const SHARE_ERROR = { title: 'Couldn’t share the PDF', message: 'Try again.' };
+
 /** Disabled until `path` is known. */
 export function ShareReportButton({
   path,
@@ -13,14 +15,11 @@ export function ShareReportButton({
   const { share, dialogs } = useServices();
   const { isRunning, runTask } = useExclusiveTask();
 
-  async function shareReport(): Promise<void> {
+  function shareReport(): void {
     if (path) {
-      await share.shareFile({ path, mimeType: 'application/pdf' }).catch(() =>
-        dialogs.showAlert({
-          title: 'Couldn’t share the PDF',
-          message: 'Try again.',
-        }),
-      );
+      runTask(() =>
+        share.shareFile({ path, mimeType: 'application/pdf' }),
+      ).catch(() => dialogs.showAlert(SHARE_ERROR));
     }
   }
 
@@ -30,7 +29,7 @@ export function ShareReportButton({
       icon="export-variant"
       isDisabled={!path}
       isBusy={isRunning}
-      onPress={() => runTask(shareReport)}
+      onPress={shareReport}
     />
   );
 }

@@ -18,7 +18,7 @@ export type DraftListener = (
  * The draft photo files of one editor. Operations run one at a time, because
  * decoding several camera images at once exhausts Android's memory.
  */
-export interface DraftFiles {
+interface DraftFiles {
   /** Resizes each temporary source file into a draft and deletes the source. */
   importImages(
     sourcePaths: string[],

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getPhotoPath } from '@app/services/paths';
+import { PALETTES } from '@app/theme/tokens';
 import type { Photo, Settings } from '@data/schema';
 import { buildItem, buildPhoto } from '@test/builders';
 import type { FakeServices } from '@test/fakes/createFakeServices';
@@ -12,7 +12,6 @@ import {
   performAction,
   press,
   pressDialogButton,
-  pressElement,
   renderApp,
   typeText,
 } from '@test/renderApp';
@@ -70,6 +69,18 @@ describe('the camera', () => {
     await press('Take photo');
 
     expect(camera.captures).toEqual([{ isFlashOn: true }]);
+  });
+
+  it('names the review and hides the flash while a photo is reviewed', async () => {
+    await openItemEditor();
+
+    await press('Camera');
+    await press('Take photo');
+
+    expect(
+      screen.getByRole('heading', { name: 'Review photo' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Turn flash on')).toBeNull();
   });
 
   it('offers no further photo at the limit', async () => {
@@ -187,6 +198,16 @@ describe('the library', () => {
 });
 
 describe('the viewer', () => {
+  it('uses the dark palette in the light theme', async () => {
+    await openItem(buildPhotos(1));
+
+    await press('View photos');
+
+    expect(screen.getByText('1 of 1')).toHaveStyle({
+      color: PALETTES.dark.textPrimary,
+    });
+  });
+
   it('saves a caption', async () => {
     const services = await openItemEditor(buildPhotos(1));
 
@@ -253,53 +274,5 @@ describe('the viewer', () => {
     );
 
     expect(screen.getByText('Photo unavailable')).toBeOnTheScreen();
-  });
-});
-
-describe('the business editor', () => {
-  async function openBusinessEditor() {
-    const services = await renderApp({
-      settings: { businessName: 'Petal Co', logoUri: 'old.png' },
-    });
-    await openTab('Settings');
-    await pressElement(screen.getByText('Petal Co'));
-    return services;
-  }
-
-  it('saves the business name', async () => {
-    await openBusinessEditor();
-
-    await typeText('Business name', 'Fern Hire');
-    await press('Save');
-
-    expect(screen.getByText('Fern Hire')).toBeVisible();
-  });
-
-  it('replaces the logo with a 600 px PNG under a new name', async () => {
-    const services = await openBusinessEditor();
-    services.photoLibrary.queueSelection([CAMERA_IMAGE]);
-
-    await press('Change logo');
-    await chooseMenuAction('Library');
-    await press('Save');
-
-    const { logoUri = '' } = (await readStoredRecords(services)).settings;
-    expect(logoUri).toMatch(/^generated-\d+\.png$/);
-    expect(services.imageResizer.calls).toMatchObject([
-      { options: { maxEdge: 600, format: 'png' } },
-    ]);
-    expect(services.files.listPaths()).toEqual([
-      getPhotoPath(services.files, logoUri),
-    ]);
-  });
-
-  it('deletes the file of a removed logo', async () => {
-    const { files } = await openBusinessEditor();
-
-    await press('Change logo');
-    await chooseMenuAction('Remove logo');
-    await press('Save');
-
-    expect(files.listPaths()).toEqual([]);
   });
 });

@@ -17,6 +17,13 @@ import { ShutterButton } from './ShutterButton';
 
 const CAPTURE_FAILED_MESSAGE = 'Couldn’t take the photo. Try again.';
 
+function getTitle(keptCount: number, isReviewing: boolean): string {
+  if (keptCount === 0) {
+    return isReviewing ? 'Review photo' : 'Take a photo';
+  }
+  return `${isReviewing ? 'Review' : 'Take'} photo ${keptCount + 1}`;
+}
+
 interface CameraModalProps {
   maxCount: number;
   /** The receiver owns the temporary files in `capturedPaths`. */
@@ -48,13 +55,12 @@ export function CameraModal({
 
   return (
     <FullScreenModal
-      title={
-        keptPaths.length > 0 ? `Photo ${keptPaths.length + 1}` : 'Take a photo'
-      }
+      title={getTitle(keptPaths.length, reviewedPath !== undefined)}
       closeLabel={keptPaths.length > 0 ? 'Done' : 'Cancel'}
       onClose={closeCamera}
       headerRight={
-        capabilities?.hasFlash && (
+        capabilities?.hasFlash &&
+        !reviewedPath && (
           <IconButton
             icon={isFlashOn ? 'flash' : 'flash-off'}
             label={isFlashOn ? 'Turn flash off' : 'Turn flash on'}

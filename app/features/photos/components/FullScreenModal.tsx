@@ -1,4 +1,4 @@
-import { Modal, StyleSheet, TextInput, View } from 'react-native';
+import { Modal, StatusBar, StyleSheet, TextInput, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,8 +7,13 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@app/components/AppText';
 import { TextInputContext } from '@app/components/AppTextInput';
 import { HeaderButton } from '@app/components/HeaderButton';
-import { COMPACT_FONT_SCALE, SIZES, SPACING } from '@app/theme/tokens';
-import { usePalette } from '@app/theme/usePalette';
+import {
+  COMPACT_FONT_SCALE,
+  PALETTES,
+  SIZES,
+  SPACING,
+} from '@app/theme/tokens';
+import { ThemeOverrideContext } from '@app/theme/usePalette';
 
 interface FullScreenModalProps {
   title: string;
@@ -21,8 +26,9 @@ interface FullScreenModalProps {
 }
 
 /**
- * The frame of the camera and the viewer. A `Modal` is a separate native root,
- * so it needs its own gesture handler and safe area, and no sheet text input.
+ * The frame of the camera and the viewer, dark in both themes. A `Modal` is a
+ * separate native root, so it needs its own gesture handler and safe area, and
+ * no sheet text input.
  */
 export function FullScreenModal({
   title,
@@ -32,51 +38,52 @@ export function FullScreenModal({
   footer,
   children,
 }: FullScreenModalProps): ReactElement {
-  const palette = usePalette();
   return (
     <Modal
       aria-label={title}
       animationType="fade"
-      backdropColor={palette.background}
+      backdropColor={PALETTES.dark.background}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView
-        style={[styles.fill, { backgroundColor: palette.background }]}
-      >
-        <SafeAreaProvider>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <SafeAreaView style={styles.fill}>
-              <View style={styles.header}>
-                <View style={styles.headerStart}>
-                  <HeaderButton label={closeLabel} onPress={onClose} />
+      <StatusBar barStyle="light-content" />
+      <ThemeOverrideContext value="dark">
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <SafeAreaView style={styles.fill}>
+                <View style={styles.header}>
+                  <View style={styles.headerStart}>
+                    <HeaderButton label={closeLabel} onPress={onClose} />
+                  </View>
+                  <AppText
+                    role="heading"
+                    variant="headline"
+                    isTabular
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                  >
+                    {title}
+                  </AppText>
+                  <View style={styles.headerEnd}>{headerRight}</View>
                 </View>
-                <AppText
-                  role="heading"
-                  variant="headline"
-                  isTabular
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                >
-                  {title}
-                </AppText>
-                <View style={styles.headerEnd}>{headerRight}</View>
-              </View>
-              <View style={styles.fill}>{children}</View>
-              <View style={styles.footer}>
-                <TextInputContext value={{ Input: TextInput }}>
-                  {footer}
-                </TextInputContext>
-              </View>
-            </SafeAreaView>
-          </KeyboardAvoidingView>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+                <View style={styles.fill}>{children}</View>
+                <View style={styles.footer}>
+                  <TextInputContext value={{ Input: TextInput }}>
+                    {footer}
+                  </TextInputContext>
+                </View>
+              </SafeAreaView>
+            </KeyboardAvoidingView>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeOverrideContext>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: PALETTES.dark.background },
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   headerStart: { flex: 1, alignItems: 'flex-start' },

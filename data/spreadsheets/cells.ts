@@ -9,7 +9,8 @@ import { unescapeFormula } from './formulaEscape';
 import { type Cell, getCellText } from './sheet';
 
 const QUANTITY_UNIT =
-  /^[x×]\s?|\s?([x×]|pcs?|pieces?|units?|items?|ea|each|stk)\.?$/gi;
+  /^[x×]\s?|\s?([x×]|pcs?|pieces?|units?|items?|sets?|ea|each|nos?|st(?:k|ück|uks?)?|pièces?|un|uds?|unidades|pz)\.?$/gi;
+const COUNTED_NOUN = /^([\d.,]+) ([a-z]{3,})$/i;
 const AMOUNT_UNIT = /\s?\/?\s?(ea|each)\.?$/i;
 const MAX_EXCERPT_LENGTH = 40;
 
@@ -34,6 +35,15 @@ export function getExcerpt(text: string): string {
   return text.length > MAX_EXCERPT_LENGTH
     ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…`
     : text;
+}
+
+/** Returns `120` for `120 chairs` when `itemName` is `Gold chair`, else `cell`. */
+export function removeItemNoun(cell: Cell, itemName: string): Cell {
+  const [, number = '', noun] = COUNTED_NOUN.exec(getCellText(cell)) ?? [];
+  const removePlural = (word: string): string =>
+    word.toLowerCase().replace(/e?s$|e$/, '');
+  const lastWord = itemName.split(' ').at(-1) ?? '';
+  return noun && removePlural(noun) === removePlural(lastWord) ? number : cell;
 }
 
 export function parseQuantityCell(

@@ -6,32 +6,39 @@ import { type Cell, getCellText, type Row } from './sheet';
 const FIELD_HEADERS: Record<Field, string> = {
   name: `name, title, item, items, product, products, asset, article, piece,
     equipment, rental, decor, inventory, artikel, bezeichnung, nom, designation,
-    nombre, articulo, producto, naam, nome, description, desc`,
+    nombre, articulo, producto, naam, nome, description, desc, omschrijving,
+    descripcion, descricao, descrizione`,
   categoryName: `category, categories, category name, categories name, cat,
     type, kind, group, class, collection, department, kategorie, categorie,
     categoria`,
-  totalQty: `total quantity, total qty, quantity, qty, qnty, quant, quantities,
+  totalQty: `total quantity, total qty, quantity total, qty total,
+    quantity, qty, qnty, quant, quantities,
     owned, we own, on hand, in stock, stock, stock level, count, units,
     number of units, number of items, no of items, no of units, pieces, pcs,
-    how many, menge, anzahl, quantite, qte, cantidad, aantal, quantidade,
-    quantita, amount, available`,
+    how many, menge, anzahl, stuckzahl, bestand, quantite, qte, cantidad,
+    unidades, aantal, quantidade, qtd, qtde, quantita, antal, amount, available`,
   replacementValue: `replacement value, replacement cost, replacement price,
     replacement fee, replacement, repl value, repl cost, replace cost,
-    cost to replace, unit value, value, valuation, unit cost, purchase cost,
+    cost to replace, wiederbeschaffungswert, valeur de remplacement,
+    valor de reposicion, valor de reposicao, vervangingswaarde,
+    unit value, value, valuation, unit cost, purchase cost,
     purchase price, cost, unit price, price, worth, wert, preis, valeur, prix,
-    valor, precio, waarde, prijs`,
+    valor, precio, waarde, prijs, neupreis, einzelpreis, stuckpreis, preco,
+    valore, prezzo`,
   tags: 'tags, tag, labels, label, keywords, keyword',
   storageLocation: `storage location, location, location name, storage,
-    stored in, stored at, stored, where, loc, shelf, bin, warehouse, rack, room,
-    primary folder, folder, lagerort, standort, emplacement, ubicacion, locatie`,
+    stored in, stored at, stored, where, kept, loc, shelf, bin, warehouse, rack, room,
+    primary folder, folder, lagerort, standort, emplacement, ubicacion, locatie,
+    local`,
   notes: `notes, note, comments, comment, remarks, remark, description, desc,
-    details, memo, notizen, bemerkung, beschreibung, remarques, notas`,
+    details, memo, notizen, bemerkung, beschreibung, remarques, notas,
+    bemerkungen, observaciones, observacoes, opmerkingen, descripcion, descricao`,
   id: 'bunting id',
 };
 
 /** Words that leave the meaning unchanged at the end: `Cost each`, `Value USD`. */
 const NEUTRAL_SUFFIX =
-  / (each|ea|per (unit|item|piece)|(in )?(usd|eur|gbp|cad|aud)|optional|required)$/;
+  /( (each|ea|per (unit|item|piece)|unitaire|unitario|ht|ttc|(in )?(usd|eur|gbp|cad|aud)|optional|required))+$/;
 
 /** Words that give a known header another meaning: `Min quantity`, `Supplier name`. */
 const EXCLUDED_PREFIX = new RegExp(
@@ -44,7 +51,7 @@ const EXCLUDED_PREFIX = new RegExp(
 );
 /** A row total or a rental rate is not the value of one unit. */
 const EXCLUDED_VALUE_WORD =
-  /\b(total|extended|ext|line|stock|inventory|rental|rent|hire|day|daily|week|weekly)\b/;
+  /\b(total|extended|ext|line|stock|inventory|rental|rent|hire|day|daily|week|weekly|alquiler|aluguel)\b/;
 /** A prefix that costs no rank: `Item name` is as good as `Name`. */
 const NEUTRAL_PREFIX = /^(item|product|asset|article|entry)s? /;
 /** `Item #` and `Asset tag` hold serial numbers. */

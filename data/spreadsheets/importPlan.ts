@@ -28,6 +28,7 @@ export interface PlannedItem {
   item: Item;
   categoryName: string;
   storedItem?: Item;
+  storedCategoryName?: string;
   changedFields: Field[];
 }
 
@@ -102,6 +103,7 @@ function planItem(
       item,
       categoryName: category.name,
       storedItem,
+      storedCategoryName: storedCategory?.name,
       changedFields,
     },
   };
@@ -132,7 +134,11 @@ export function planImport(
   context: RuleContext,
 ): ImportPlan {
   const { records } = context;
-  const parsed = parseItemRows(sheet, mapping);
+  const parsed = parseItemRows(
+    sheet,
+    mapping,
+    Object.values(records.categories).map(({ name }) => name),
+  );
   const grouped = groupItemRows(parsed.itemRows, records.items);
   const resolveCategory = createCategoryResolver(context);
   const stock = createRecordsStockIndex(context);

@@ -7,7 +7,7 @@ async function importRows(...lines: string[]) {
 }
 
 describe('numbers', () => {
-  it.each(['12', '12.0', '12,00', '12 pcs', 'x12'])(
+  it.each(['12', '12.0', '12,00', '12 pcs', 'x12', '12 Stück', '12 vases'])(
     'reads the quantity %j as 12',
     async text => {
       const { items } = await importRows('Name;Qty', `Vase;${text}`);
@@ -106,6 +106,7 @@ describe('rows that are not items', () => {
   it.each([
     'TOTAL:,,2',
     'Grand total,,2',
+    'Total général,,2',
     'Total items,,2',
     'Total Arches,,2',
     'Arches total,,2',
@@ -136,6 +137,49 @@ describe('rows that are not items', () => {
       names: ['Arch'],
       rejectedRows: [{ rowNumber: 4 }],
     });
+  });
+
+  it('lists the short lines that continue a note', async () => {
+    const { names } = await importRows(
+      'Name,Qty',
+      'Arch,2',
+      '',
+      'Notes:',
+      'Ask Sam',
+    );
+
+    expect(names).toEqual(['Arch']);
+  });
+
+  it('lists a note between the table and its total', async () => {
+    const { names } = await importRows(
+      'Name,Qty',
+      'Arch,2',
+      '',
+      '* estimated',
+      'Total,2',
+    );
+
+    expect(names).toEqual(['Arch']);
+  });
+
+  it('skips the title above a repeated header', async () => {
+    const { names } = await importRows(
+      'Name,Qty',
+      'Arch,2',
+      '',
+      'Page two',
+      'Name,Qty',
+      'Vase,9',
+    );
+
+    expect(names).toEqual(['Arch', 'Vase']);
+  });
+
+  it('refuses a second table whose columns have moved', async () => {
+    await expect(
+      importRows('Name,Qty,Cost', 'Arch,2,300', 'Name,Cost,Qty', 'Vase,4,90'),
+    ).rejects.toThrow('Row 3 starts a list with different columns');
   });
 
   it('keeps a last item that has only a name', async () => {

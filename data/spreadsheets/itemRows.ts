@@ -9,11 +9,14 @@ import {
   parseQuantityCell,
   readSingleLineText,
   readText,
+  removeItemNoun,
 } from './cells';
 import { type Field, FIELD_LABELS, FIELDS } from './fields';
-import { type ColumnMapping, getMappedCell } from './mapping';
+import { applyHeadings } from './headings';
+import { type ColumnMapping, getHeader } from './mapping';
 import {
   type Cell,
+  getMappedCell,
   hasFilledCell,
   type Sheet,
   SpreadsheetError,
@@ -78,11 +81,15 @@ function describeCell(field: Field, cell: Cell, message: string): string {
 }
 
 function parseRow(
-  { rowNumber, cells, isFootnote }: TableRow,
+  { rowNumber, cells, heading, rejectionMessage }: TableRow,
   { mapping, groupSeparators, columnCount }: RowFormat,
 ): ItemRow | RejectedRow {
-  const getCell = (field: Field): Cell =>
-    getMappedCell(cells, mapping.columnIndexes[field]);
+  const getCell = (field: Field): Cell => {
+    const cell = getMappedCell(cells, mapping.columnIndexes[field]);
+    return field === 'categoryName' && heading && !readText(cell)
+      ? heading
+      : cell;
+  };
   const getLine = (field: Field): string | undefined =>
     readSingleLineText(getCell(field)) || undefined;
   const name = getLine('name');
@@ -92,10 +99,8 @@ function parseRow(
     message,
   });
 
-  if (isFootnote) {
-    return rejectRow(
-      'This looks like a note below the table. If it is an item, give it a quantity.',
-    );
+  if (rejectionMessage) {
+    return rejectRow(rejectionMessage);
   }
   if (hasFilledCell(cells.slice(columnCount))) {
     return rejectRow(
@@ -130,7 +135,10 @@ function parseRow(
     categoryName: getLine('categoryName'),
     totalQty: readNumber(
       'totalQty',
-      parseQuantityCell(getCell('totalQty'), groupSeparators),
+      parseQuantityCell(
+        removeItemNoun(getCell('totalQty'), name ?? ''),
+        groupSeparators,
+      ),
     ),
     replacementValue: UNSET_AMOUNT.test(getLine('replacementValue') ?? '')
       ? undefined
@@ -155,10 +163,11 @@ function parseRow(
     : { rowNumber, values };
 }
 
-/** Reads each row of the table on its own, without looking at the inventory. */
+/** Reads each row of the table without looking at the stored items. */
 export function parseItemRows(
   sheet: Sheet,
   mapping: ColumnMapping,
+  categoryNames: readonly string[],
 ): { itemRows: ItemRow[]; rejectedRows: RejectedRow[] } {
   const { name, totalQty, replacementValue } = mapping.columnIndexes;
   if (name === undefined) {
@@ -166,18 +175,19 @@ export function parseItemRows(
       'No column is marked as the item name. Add a header row with a “Name” column.',
     );
   }
-  const tableRows = selectTableRows(sheet, mapping);
+  const tableRows = applyHeadings(
+    selectTableRows(sheet, mapping),
+    mapping.columnIndexes,
+    categoryNames,
+  );
   const numberCells = tableRows.flatMap(({ cells }) => [
     getMappedCell(cells, totalQty),
     getMappedCell(cells, replacementValue),
   ]);
-  const header = mapping.hasHeader
-    ? sheet.rows[mapping.firstRowIndex]
-    : undefined;
   const format: RowFormat = {
     mapping,
     groupSeparators: inferGroupSeparators(numberCells, sheet.delimiter),
-    columnCount: header?.length ?? Infinity,
+    columnCount: getHeader(sheet, mapping).length || Infinity,
   };
 
   const rows = tableRows.map(tableRow => parseRow(tableRow, format));

@@ -18,6 +18,7 @@ describe('detectMapping', () => {
     ['Quantité', 'totalQty'],
     ['Replacement cost (USD)', 'replacementValue'],
     ['Price per unit', 'replacementValue'],
+    ['Prix unitaire HT', 'replacementValue'],
     ['storage_location', 'storageLocation'],
     ['Keywords', 'tags'],
   ])('maps the header %j to %s', (header, field) => {
@@ -56,6 +57,37 @@ describe('detectMapping', () => {
     );
 
     expect(columnIndexes.replacementValue).toBe(expectedIndex);
+  });
+
+  it.each([
+    [
+      'Total beside Available',
+      ['Item', 'Available', 'Total'],
+      ['Vase', 8, 10],
+      2,
+    ],
+    [
+      'Available when Total is money',
+      ['Item', 'Available', 'Cost', 'Total'],
+      ['Vase', 8, 2, 16],
+      1,
+    ],
+    [
+      'Number when Amount is money',
+      ['Item', 'Number', 'Price', 'Amount'],
+      ['Vase', 8, 2, 16],
+      1,
+    ],
+    ['# after the name', ['Item', '#'], ['Vase', 8], 1],
+    ['no # before the name', ['#', 'Item'], [1, 'Vase'], undefined],
+  ])('takes as the quantity %s', (_description, header, row, expectedIndex) => {
+    expect(detectColumns(header, row).totalQty).toBe(expectedIndex);
+  });
+
+  it('refuses two tables side by side', () => {
+    expect(() =>
+      detectColumns(['Item', 'Qty', 'Item', 'Qty'], ['Arch', 2, 'Vase', 9]),
+    ).toThrow('side by side');
   });
 
   it('finds the header below a title that is also a header word', () => {

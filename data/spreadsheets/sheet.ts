@@ -18,16 +18,33 @@ export class SpreadsheetError extends Error {
   override name = 'SpreadsheetError';
 }
 
-export const MAX_COLUMN_COUNT = 500;
+const MAX_COLUMN_COUNT = 500;
 /** Title rows above the header are searched up to this row. */
 export const MAX_HEADER_ROW_COUNT = 50;
 /** Allows a title and an empty row after each item. */
 export const MAX_ROW_NUMBER = MAX_HEADER_ROW_COUNT + 2 * LIMITS.spreadsheetRows;
 
-export const TOO_MANY_ROWS_MESSAGE =
+const TOO_MANY_ROWS_MESSAGE =
   'This spreadsheet has more than 20,000 rows. Split it into smaller files and import each one.';
-export const TOO_MANY_COLUMNS_MESSAGE =
-  'This spreadsheet has more than 500 columns. Delete the ones you don’t need and try again.';
+
+/** `filledRowCount` includes the header, which the limit does not. */
+export function assertRowCount(filledRowCount: number): void {
+  if (filledRowCount > LIMITS.spreadsheetRows + 1) {
+    throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
+  }
+}
+
+/** `rowCount` includes the empty rows above the last filled one. */
+export function assertGridSize(rowCount: number, columnCount: number): void {
+  if (rowCount > MAX_ROW_NUMBER) {
+    throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
+  }
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new SpreadsheetError(
+      'This spreadsheet has more than 500 columns. Delete the ones you don’t need and try again.',
+    );
+  }
+}
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > LIMITS.spreadsheetBytes) {
@@ -35,6 +52,10 @@ export function assertFileSize(byteCount: number): void {
       'This file is larger than 10 MB. Remove its pictures or split it into smaller files.',
     );
   }
+}
+
+export function getMappedCell(row: Row, columnIndex?: number): Cell {
+  return (columnIndex === undefined ? undefined : row[columnIndex]) ?? '';
 }
 
 export function getCellText(cell: Cell | undefined): string {

@@ -1,4 +1,5 @@
 import type { Formatter } from '@data/formatter';
+import type { Item } from '@data/schema';
 import { type Field, FIELD_LABELS } from '@data/spreadsheets/fields';
 import type { ImportPlan, PlannedItem } from '@data/spreadsheets/importPlan';
 import type { RejectedRow } from '@data/spreadsheets/itemRows';
@@ -7,6 +8,7 @@ export type Outcome = PlannedItem['status'] | 'rejected';
 export type RowsByOutcome = Record<Outcome, (PlannedItem | RejectedRow)[]>;
 
 const MAX_LISTED_COUNT = 4;
+const UNSET_TEXT = 'not set';
 
 export function groupRowsByOutcome({
   plannedItems,
@@ -60,19 +62,24 @@ export function describeNewCategories(
     : undefined;
 }
 
-function describeChange(
+/** Returns `undefined` for a field that is too long to show. */
+function formatField(
   field: Field,
-  { item, storedItem, categoryName }: PlannedItem,
+  item: Item,
+  categoryName: string | undefined,
   { formatMoney, formatNumber }: Formatter,
-): string {
-  const changes: Partial<Record<Field, string>> = {
-    name: `was “${storedItem?.name}”`,
-    categoryName: `is now ${categoryName}`,
-    totalQty: `was ${formatNumber(storedItem?.totalQty ?? 0)}`,
-    replacementValue: `is now ${formatMoney(item.replacementValue ?? 0)}`,
-    storageLocation: `is now ${item.storageLocation}`,
+): string | undefined {
+  const texts: Partial<Record<Field, string>> = {
+    name: `“${item.name}”`,
+    categoryName,
+    totalQty: formatNumber(item.totalQty),
+    replacementValue:
+      item.replacementValue === undefined
+        ? UNSET_TEXT
+        : formatMoney(item.replacementValue),
+    storageLocation: item.storageLocation ?? UNSET_TEXT,
   };
-  return `${FIELD_LABELS[field]} ${changes[field] ?? 'replaced'}`;
+  return texts[field];
 }
 
 /** Lists what changes on an updated item, else the item's details. */
@@ -80,17 +87,34 @@ export function describeItem(
   plannedItem: PlannedItem,
   formatter: Formatter,
 ): string {
-  const { status, changedFields, categoryName, item } = plannedItem;
-  const parts =
-    status === 'updated'
-      ? changedFields.map(field =>
-          describeChange(field, plannedItem, formatter),
-        )
-      : [
-          categoryName,
-          item.replacementValue !== undefined &&
-            `${formatter.formatMoney(item.replacementValue)} each`,
-          item.storageLocation,
-        ];
-  return parts.filter(Boolean).join(' · ');
+  const {
+    status,
+    changedFields,
+    item,
+    categoryName,
+    storedItem,
+    storedCategoryName,
+  } = plannedItem;
+  if (status === 'updated' && storedItem) {
+    return changedFields
+      .map(field => {
+        const oldText = formatField(
+          field,
+          storedItem,
+          storedCategoryName,
+          formatter,
+        );
+        const newText = formatField(field, item, categoryName, formatter);
+        return `${FIELD_LABELS[field]} ${oldText ? `${oldText} → ${newText}` : 'replaced'}`;
+      })
+      .join('\n');
+  }
+  return [
+    categoryName,
+    item.replacementValue !== undefined &&
+      `${formatter.formatMoney(item.replacementValue)} each`,
+    item.storageLocation,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

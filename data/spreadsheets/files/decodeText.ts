@@ -5,11 +5,8 @@ import iconv from 'iconv-lite';
 const SAMPLE_BYTE_COUNT = 8192;
 /** chardet gives up to 10 to any encoding that merely fits the bytes. */
 const MAX_NOISE_CONFIDENCE = 10;
-const UNICODE_ENCODING = /^UTF-/;
-/** chardet ranks these at random on a list of short names: it reads `£` as `Ł`. */
-const LATIN_ENCODING = /^(ISO-8859-[129]|windows-125[02478])$/;
-/** What Excel writes as plain "CSV" in the Americas and Western Europe. */
-const DEFAULT_ENCODING = 'windows-1252';
+/** chardet confuses these on a short list: it reads `£` as `Ł`. */
+const LATIN_ENCODING = /^(ASCII|ISO-2022|ISO-8859-[129]|windows-125[02478])/;
 
 /** chardet is too slow for a whole file, and learns nothing from ASCII. */
 function getSample(bytes: Uint8Array): Uint8Array {
@@ -18,18 +15,11 @@ function getSample(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
 }
 
+/** Legacy Latin text is read as Windows-1252, which Excel writes as plain "CSV". */
 export function decodeText(bytes: Uint8Array): string {
-  const encodings = analyse(getSample(bytes))
-    .filter(({ confidence }) => confidence > MAX_NOISE_CONFIDENCE)
-    .map(({ name }) => name);
-  const encoding =
-    encodings.find(name => UNICODE_ENCODING.test(name)) ?? encodings[0];
-  const isReliable =
-    encoding &&
-    iconv.encodingExists(encoding) &&
-    !LATIN_ENCODING.test(encoding);
-  return iconv.decode(
-    Buffer.from(bytes),
-    isReliable ? encoding : DEFAULT_ENCODING,
+  const match = analyse(getSample(bytes)).find(
+    ({ name, confidence }) =>
+      confidence > MAX_NOISE_CONFIDENCE && !LATIN_ENCODING.test(name),
   );
+  return iconv.decode(Buffer.from(bytes), match?.name ?? 'windows-1252');
 }

@@ -3,13 +3,13 @@ import Papa from 'papaparse';
 import { normalizeLineEndings } from '../cells';
 import { findHeaderRowIndex } from '../headers';
 import {
-  MAX_COLUMN_COUNT,
+  assertGridSize,
+  assertRowCount,
+  hasFilledCell,
   MAX_HEADER_ROW_COUNT,
   MAX_ROW_NUMBER,
   type Sheet,
   SpreadsheetError,
-  TOO_MANY_COLUMNS_MESSAGE,
-  TOO_MANY_ROWS_MESSAGE,
 } from '../sheet';
 import { decodeText } from './decodeText';
 import { assertDelimitedText } from './fileTypes';
@@ -26,22 +26,14 @@ function removeTrailingEmptyRows(text: string): string {
   return text.slice(0, length);
 }
 
-/**
- * Returns the delimiter that Papa Parse finds in the header line. On the whole
- * text, title rows and decimal commas mislead it.
- */
-function getDelimiter(text: string): string {
-  const topText = text.slice(0, TOP_TEXT_LENGTH);
-  const lines = topText
+/** Papa Parse guesses from the first rows, where titles mislead it, so it gets the header line. */
+function getHeaderDelimiter(text: string): string | undefined {
+  const lines = text
+    .slice(0, TOP_TEXT_LENGTH)
     .split('\n', MAX_HEADER_ROW_COUNT)
     .map(line => Papa.parse<string[]>(line));
-  const headerRowIndex = findHeaderRowIndex(
-    lines.map(({ data }) => data[0] ?? []),
-  );
-  const headerLine =
-    headerRowIndex === undefined ? undefined : lines[headerRowIndex];
-  return (headerLine ?? Papa.parse(topText, { skipEmptyLines: true })).meta
-    .delimiter;
+  const index = findHeaderRowIndex(lines.map(({ data }) => data[0] ?? []));
+  return lines[index ?? -1]?.meta.delimiter;
 }
 
 /** Reads CSV or tab-separated text. */
@@ -50,9 +42,12 @@ export function readDelimitedText(bytes: Uint8Array): Sheet {
   assertDelimitedText(decodedText);
   // Papa Parse accepts one kind of line ending per file.
   const text = normalizeLineEndings(removeTrailingEmptyRows(decodedText));
-  const delimiter = getDelimiter(text);
-  const { data: rows, errors } = Papa.parse<string[]>(text, {
-    delimiter,
+  const {
+    data: rows,
+    errors,
+    meta,
+  } = Papa.parse<string[]>(text, {
+    delimiter: getHeaderDelimiter(text),
     preview: MAX_ROW_NUMBER + 1,
   });
 
@@ -63,11 +58,10 @@ export function readDelimitedText(bytes: Uint8Array): Sheet {
       `Row ${(quoteError.row ?? 0) + 1} has a stray quotation mark ("). Fix it, or save the file as Excel (.xlsx).`,
     );
   }
-  if (rows.length > MAX_ROW_NUMBER) {
-    throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
-  }
-  if (rows.some(row => row.length > MAX_COLUMN_COUNT)) {
-    throw new SpreadsheetError(TOO_MANY_COLUMNS_MESSAGE);
-  }
-  return { name: '', rows, delimiter };
+  assertRowCount(rows.filter(hasFilledCell).length);
+  assertGridSize(
+    rows.length,
+    rows.reduce((count, row) => Math.max(count, row.length), 0),
+  );
+  return { name: '', rows, delimiter: meta.delimiter };
 }

@@ -139,6 +139,20 @@ describe('workbooks', () => {
     ]);
   });
 
+  it('refuses 20,001 rows without parsing their cells', async () => {
+    // Parsing would fail on the shared string that does not exist.
+    const rows = '<row><c t="s"><v>999</v></c></row>'.repeat(
+      LIMITS.spreadsheetRows + 2,
+    );
+    const bytes = editWorkbook(
+      () => `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
+    );
+
+    await expect(readSpreadsheet(bytes)).rejects.toThrow(
+      'more than 20,000 rows',
+    );
+  });
+
   it('stops inflating an entry that outgrows its declared size', async () => {
     const bytes = Buffer.from(editWorkbook(() => ' '.repeat(1_000_000)));
     const centralHeaderOffset = bytes.lastIndexOf(SHEET_PATH) - 46;

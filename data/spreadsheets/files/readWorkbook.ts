@@ -1,23 +1,21 @@
 import { strFromU8, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
-import { LIMITS } from '../../limits';
 import { normalizeLineEndings } from '../cells';
 import {
+  assertGridSize,
+  assertRowCount,
   type Cell,
-  MAX_COLUMN_COUNT,
-  MAX_HEADER_ROW_COUNT,
-  MAX_ROW_NUMBER,
   type Sheet,
   SpreadsheetError,
-  TOO_MANY_COLUMNS_MESSAGE,
-  TOO_MANY_ROWS_MESSAGE,
 } from '../sheet';
 import { inflateWorkbook } from './inflateWorkbook';
 
 /** The opening tag of a row or a cell, with its address and whether it is empty. */
 const ADDRESSED_TAG =
   /<(?:\w+:)?(?:c|row)\s(?:[^<>]{0,200}\s)?r=["']([A-Z]*)(\d+)["'][^<>]{0,400}?(\/?)>/g;
+const ROW_END_TAG = /<\/(?:\w+:)?row>/;
+const VALUE_END_TAG = /<\/(?:\w+:)?(?:v|is)>/;
 const MAX_GRID_CELL_COUNT = 4_000_000;
 /** Excel's precision. It removes the binary error of a formula's result. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -33,34 +31,31 @@ function getColumnNumber(letters: string): number {
 function measureGrid(xml: string): number {
   let lastRowNumber = 0;
   let rowCount = 0;
-  let filledRowCount = 0;
   let columnCount = 0;
   for (const [, letters, digits, emptyMark] of xml.matchAll(ADDRESSED_TAG)) {
     lastRowNumber = Math.max(lastRowNumber, Number(digits));
     if (letters && !emptyMark) {
-      filledRowCount += lastRowNumber > rowCount ? 1 : 0;
       rowCount = lastRowNumber;
       columnCount = Math.max(columnCount, getColumnNumber(letters));
     }
   }
-  if (
-    rowCount > MAX_ROW_NUMBER ||
-    filledRowCount > MAX_HEADER_ROW_COUNT + LIMITS.spreadsheetRows
-  ) {
-    throw new SpreadsheetError(TOO_MANY_ROWS_MESSAGE);
-  }
-  if (columnCount > MAX_COLUMN_COUNT) {
-    throw new SpreadsheetError(TOO_MANY_COLUMNS_MESSAGE);
-  }
+  assertGridSize(rowCount, columnCount);
   return rowCount * columnCount + lastRowNumber;
 }
 
-/** One distant cell makes a small file fill a grid that exhausts memory. */
-function assertGridSize(entries: readonly Uint8Array[]): void {
-  const cellCount = entries.reduce(
-    (sum, entry) => sum + measureGrid(strFromU8(entry)),
-    0,
-  );
+function countFilledRows(xml: string): number {
+  return xml.split(ROW_END_TAG).filter(row => VALUE_END_TAG.test(row)).length;
+}
+
+/**
+ * Applies the limits before read-excel-file runs: it takes seconds on 20,000
+ * rows, and one distant cell makes it allocate a grid that exhausts memory.
+ */
+function assertWorkbookSize(entries: readonly Uint8Array[]): void {
+  // Tags are ASCII, and Latin-1 decodes fastest.
+  const xmlTexts = entries.map(entry => strFromU8(entry, true));
+  xmlTexts.map(countFilledRows).forEach(assertRowCount);
+  const cellCount = xmlTexts.reduce((sum, xml) => sum + measureGrid(xml), 0);
   if (cellCount > MAX_GRID_CELL_COUNT) {
     throw new SpreadsheetError(
       'This workbook has too many rows and columns. Copy your items to a new workbook and try again.',
@@ -81,7 +76,7 @@ function convertCell(value: CellValue | null): Cell {
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     const entries = inflateWorkbook(bytes);
-    assertGridSize(Object.values(entries));
+    assertWorkbookSize(Object.values(entries));
     // read-excel-file inflates without a limit, and in a Web Worker, which Hermes
     // lacks. It does neither for an archive without compression.
     const sheets = await readXlsxFile(zipSync(entries, { level: 0 }));
@@ -95,9 +90,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
       ? error
       : new SpreadsheetError(
           'This workbook is damaged or incomplete. Save it again as CSV or Excel (.xlsx).',
-          {
-            cause: error,
-          },
+          { cause: error },
         );
   }
 }

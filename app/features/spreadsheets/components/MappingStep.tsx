@@ -51,6 +51,8 @@ export function MappingStep({
     })),
   ];
   const hasName = columnIndexes.name !== undefined;
+  const isQuantityUnmapped =
+    columnIndexes.totalQty === undefined && columns.length > 1;
 
   function describeColumn(field: Field): string | undefined {
     const column = columns[columnIndexes[field] ?? -1];
@@ -92,6 +94,13 @@ export function MappingStep({
             tone="warning"
             icon="alert"
             message="Choose the column that holds the item names."
+          />
+        )}
+        {hasName && isQuantityUnmapped && (
+          <Notice
+            tone="warning"
+            icon="alert"
+            message="No column is marked as the quantity. If your list has one, choose it below."
           />
         )}
         <GroupedSection

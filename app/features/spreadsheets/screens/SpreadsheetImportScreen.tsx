@@ -31,7 +31,7 @@ export function SpreadsheetImportScreen(): ReactElement {
     case 'file':
       return (
         <FileStep
-          headerLeft={cancelButton}
+          headerRight={cancelButton}
           errorMessage={errorMessage}
           isBusy={isBusy}
           onChoose={actions.chooseFile}

@@ -34,10 +34,8 @@ export function SpreadsheetsScreen({
   const subject = itemCount > 0 ? 'inventory' : 'template';
 
   function exportCsv(sendFile: (file: SharedFile) => Promise<void>): void {
-    runTask(() =>
-      dispatch(writeInventoryCsv())
-        .then(sendFile)
-        .catch(() => dialogs.showAlert(EXPORT_ERROR)),
+    runTask(() => dispatch(writeInventoryCsv()).then(sendFile)).catch(() =>
+      dialogs.showAlert(EXPORT_ERROR),
     );
   }
 

@@ -30,17 +30,17 @@ export interface StockIndex {
   turnaroundDays: number;
 }
 
-export interface AvailabilityRange extends DateRange {
+interface AvailabilityRange extends DateRange {
   /** The event being edited, which does not conflict with itself. */
   excludedEventId?: string;
 }
 
-export interface StockSource extends ReservationOptions {
+interface StockSource extends ReservationOptions {
   events: readonly RentalEvent[];
   conditionRecords: readonly ConditionRecord[];
 }
 
-export interface AvailabilityQuery extends AvailabilityRange, StockSource {
+interface AvailabilityQuery extends AvailabilityRange, StockSource {
   items: readonly Item[];
 }
 
@@ -92,7 +92,10 @@ export function createAvailabilityLookup(
   };
 }
 
-/** Returns the availability of each of `query.items`, by item id. */
+/**
+ * Returns the availability of each of `query.items`, by item id. Screens call
+ * `createAvailabilityLookup` instead, so that they share one `StockIndex`.
+ */
 export function getAvailability(
   query: AvailabilityQuery,
 ): Record<string, Availability> {

@@ -18,6 +18,11 @@ export function convertInstantToDate(instant: Date): string {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** `convertInstantToDate` for an ISO 8601 `timestamp`. */
+export function convertTimestampToDate(timestamp: string): string {
+  return convertInstantToDate(new Date(timestamp));
+}
+
 /** Returns local noon of `date`, which no daylight-saving shift moves to another day. */
 export function convertDateToInstant(date: string): Date {
   return parseISO(`${date}T12:00`);
@@ -29,11 +34,7 @@ export function addDaysToDate(date: string, dayCount: number): string {
     : convertInstantToDate(addDays(convertDateToInstant(date), dayCount));
 }
 
-/** Returns `laterDate` minus `earlierDate` in days. */
-export function countDaysBetween(
-  earlierDate: string,
-  laterDate: string,
-): number {
+function countDaysBetween(earlierDate: string, laterDate: string): number {
   return differenceInCalendarDays(
     convertDateToInstant(laterDate),
     convertDateToInstant(earlierDate),

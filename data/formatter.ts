@@ -1,6 +1,6 @@
 import type { DateRange } from './dates';
 
-export interface FormatterOptions {
+interface FormatterOptions {
   languageTag: string;
   currencyCode: string;
   /** Dates in another year than `today` include their year. */

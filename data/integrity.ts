@@ -5,7 +5,7 @@ import { listPhotoFileNames } from './photoReferences';
 import { type BusinessRecords, listEvents } from './records';
 import type { EventLine, RentalEvent } from './schema';
 
-export interface IntegrityProblem {
+interface IntegrityProblem {
   kind: 'brokenReference' | 'invalidValue';
   /** Names the record in the user's words. */
   message: string;

@@ -1,7 +1,7 @@
 /** Records in the layout of an earlier format version, not yet validated. */
 export type UncheckedRecords = Record<string, unknown>;
 
-export type Migration = (records: UncheckedRecords) => UncheckedRecords;
+type Migration = (records: UncheckedRecords) => UncheckedRecords;
 
 /** `MIGRATIONS[n]` converts version `n + 1` to version `n + 2`. Append only. */
 const MIGRATIONS: Migration[] = [];

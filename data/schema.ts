@@ -8,12 +8,10 @@ const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 const timestampSchema = z.iso.datetime();
 
 /** A calendar date as `YYYY-MM-DD`, without a time zone. */
-export const dateSchema = z.iso.date('Choose a date.');
+const dateSchema = z.iso.date('Choose a date.');
 
 /** A file name in the photo directory. Excludes separators and dot segments. */
-export const fileNameSchema = z
-  .string()
-  .regex(/^[A-Za-z0-9][A-Za-z0-9._-]{0,99}$/);
+const fileNameSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9._-]{0,99}$/);
 
 const shortTextSchema = z
   .string()

@@ -8,7 +8,7 @@ import {
 } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Gives digits equal widths, so that a changing count does not shift. */

@@ -9,16 +9,14 @@ import { ScreenScrollView } from './ScreenScrollView';
 export interface EditorLayoutProps {
   title: string;
   onSave: () => void;
-  saveLabel?: string;
   isSaveDisabled?: boolean;
   children: ReactNode;
 }
 
-/** A modal form with Cancel and Save. `useEditor` supplies its behaviour. */
+/** A modal form with Cancel and Save. `useEditor` supplies its behavior. */
 export function EditorScreen({
   title,
   onSave,
-  saveLabel = 'Save',
   isSaveDisabled,
   footer,
   children,
@@ -32,7 +30,7 @@ export function EditorScreen({
       headerRight={
         <HeaderButton
           isPrimary
-          label={saveLabel}
+          label="Save"
           isDisabled={isSaveDisabled}
           onPress={onSave}
         />

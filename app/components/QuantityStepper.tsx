@@ -12,7 +12,7 @@ import { QuantityInput } from './QuantityInput';
 import { Touchable } from './Touchable';
 
 interface QuantityStepperProps {
-  /** The buttons are labelled "Decrease <label>" and "Increase <label>". */
+  /** The buttons are labeled "Decrease <label>" and "Increase <label>". */
   label: string;
   value: number;
   /** A typed value may be outside `min`..`max`; the caller's rule reports it. */

@@ -23,6 +23,7 @@ import { WriteFailureNotice } from './WriteFailureNotice';
 interface SheetScreenProps extends Omit<EditorLayoutProps, 'onSave'> {
   /** Without it the sheet is read-only, and Cancel reads "Done". */
   onSave?: () => void;
+  saveLabel?: string;
   /** Disables dragging to close, which would bypass the discard confirmation. */
   isDirty: boolean;
 }

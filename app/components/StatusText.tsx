@@ -13,7 +13,7 @@ interface StatusTextProps {
   numberOfLines?: number;
 }
 
-/** A coloured caption, such as "Short by 2". */
+/** A colored caption, such as "Short by 2". */
 export function StatusText({
   text,
   tone,

@@ -11,7 +11,7 @@ interface StepperRowProps {
   name: string;
   /** A `Thumbnail` or an `IconTile`. */
   picture: ReactNode;
-  /** Greys the row out. */
+  /** Dims the picture and the name. */
   isDimmed?: boolean;
   /** A short line below the name. */
   caption?: ReactNode;
@@ -27,9 +27,9 @@ interface StepperRowProps {
 }
 
 /** Below this width a tick, a picture and a stepper leave no room for one word. */
-const MINIMUM_INLINE_WIDTH = 375;
+const MIN_INLINE_WIDTH = 375;
 /** A longer name would take more than three lines beside a stepper. */
-const MAXIMUM_INLINE_NAME_LENGTH = 28;
+const MAX_INLINE_NAME_LENGTH = 28;
 const LEADING_WIDTH = 26;
 const GAP = 10;
 
@@ -45,9 +45,9 @@ export function StepperRow({
   stepper,
   touchableProps,
 }: StepperRowProps): ReactElement {
-  const isNarrow = useIsNarrowLayout(MINIMUM_INLINE_WIDTH);
+  const isNarrow = useIsNarrowLayout(MIN_INLINE_WIDTH);
   const isInline =
-    Boolean(stepper) && !isNarrow && name.length <= MAXIMUM_INLINE_NAME_LENGTH;
+    Boolean(stepper) && !isNarrow && name.length <= MAX_INLINE_NAME_LENGTH;
   const Container = touchableProps ? Touchable : View;
   const textInset =
     SPACING.md + (leading ? LEADING_WIDTH + GAP : 0) + SIZES.thumbnail + GAP;

@@ -22,7 +22,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 const VERTICAL_PADDING = 10;
 
 /**
- * A labelled row of a `GroupedSection`. It has no `maxLength`, which would
+ * A labeled row of a `GroupedSection`. It has no `maxLength`, which would
  * silently cut pasted text; the rule reports the limit instead.
  */
 export function TextField({

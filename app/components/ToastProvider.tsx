@@ -11,7 +11,7 @@ import {
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
 }

@@ -4,7 +4,7 @@ import type { ReturnCondition } from '@data/schema';
 
 import type { IconName } from './Icon';
 
-export interface ConditionStyle {
+interface ConditionStyle {
   label: string;
   icon: IconName;
   tone: Tone;

@@ -11,7 +11,7 @@ export interface MenuAction {
   isDestructive?: boolean;
 }
 
-export interface ActionMenu {
+interface ActionMenu {
   title?: string;
   /** `false` entries are omitted, so a caller can write `condition && action`. */
   actions: (MenuAction | false)[];

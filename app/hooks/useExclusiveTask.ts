@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export interface ExclusiveTask {
+interface ExclusiveTask {
   isRunning: boolean;
   /** Ignores `task` while an earlier one runs, so a double tap acts once. */
   runTask: (task: () => Promise<unknown>) => Promise<void>;

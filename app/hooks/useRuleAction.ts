@@ -4,7 +4,7 @@ import { useServices } from '@app/services/ServicesContext';
 import type { Rule } from '@data/rule';
 
 /** Resolves to whether the rule accepted `input`. */
-export type RuleAction = <Input>(
+type RuleAction = <Input>(
   rule: Rule<Input>,
   input: Input,
   rejectionTitle: string,

@@ -4,7 +4,7 @@ import type { Services } from '@app/services/types';
 import { convertInstantToDate } from '@data/dates';
 
 /** Device values that can change while the app runs. Not persisted. */
-export interface DeviceState {
+interface DeviceState {
   today: string;
   languageTag: string;
   currencyCode: string;

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 
-export type LoadStatus = 'loading' | 'ready' | 'failed' | 'newerVersion';
+type LoadStatus = 'loading' | 'ready' | 'failed' | 'newerVersion';
 
 /** The outcome of the last read and the last write. Not persisted. */
-export interface StorageState {
+interface StorageState {
   loadStatus: LoadStatus;
   hasWriteFailed: boolean;
 }

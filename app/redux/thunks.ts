@@ -51,14 +51,14 @@ export function loadRecords(): AppThunk<Promise<void>> {
       }
       const cleanup =
         loadStatus === 'loading' && clearTemporaryDirectory(services);
-      const [reading] = await Promise.allSettled([
+      const [readResult] = await Promise.allSettled([
         persistence.recordStorage.read(),
         cleanup,
       ]);
-      if (reading.status === 'fulfilled') {
-        await persistence.start(reading.value);
+      if (readResult.status === 'fulfilled') {
+        await persistence.start(readResult.value);
       } else {
-        const isNewer = reading.reason instanceof NewerFormatError;
+        const isNewer = readResult.reason instanceof NewerFormatError;
         dispatch(loadFailed(isNewer ? 'newerVersion' : 'failed'));
       }
     });

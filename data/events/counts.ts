@@ -36,7 +36,7 @@ export function getReservedQty(line: EventLine): number {
   return line.qty - line.goodQty - line.dirtyQty;
 }
 
-export type EventTotals = ReturnCounts & Pick<EventLine, 'qty' | 'loadedQty'>;
+type EventTotals = ReturnCounts & Pick<EventLine, 'qty' | 'loadedQty'>;
 
 export function getEventTotals(event: RentalEvent): EventTotals {
   const totals: EventTotals = {

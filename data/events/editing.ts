@@ -52,7 +52,7 @@ function parseDetails(
   });
 }
 
-export interface EventDetailsInput extends EventInput {
+interface EventDetailsInput extends EventInput {
   values: EventValues;
 }
 

@@ -27,7 +27,7 @@ export function getLineValue(
   return (findCurrentItem(event, line, itemsById) ?? line).replacementValue;
 }
 
-export interface LocationGroup {
+interface LocationGroup {
   location: string | undefined;
   lines: EventLine[];
 }

@@ -92,7 +92,7 @@ export const countRestAsGood = createEventRule(
     }),
 );
 
-export interface ReturnEntryInput extends LineInput {
+interface ReturnEntryInput extends LineInput {
   counts: ReturnCounts;
   returnNote: string;
   photos: Photo[];

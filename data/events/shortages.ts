@@ -5,7 +5,7 @@ import {
   type StockIndex,
 } from '../availability';
 import type { RecordMap } from '../records';
-import type { Item, RentalEvent } from '../schema';
+import type { Item, KitEntry, RentalEvent } from '../schema';
 import { isUpcoming } from './status';
 
 export interface Shortage {
@@ -33,23 +33,34 @@ export function getLineShortageQty(
   return Math.max(0, qty - availability.freeQty);
 }
 
+/** Returns the items of which `entries` need more than is free. */
+export function listEntryShortages(
+  entries: readonly KitEntry[],
+  lookUpAvailability: AvailabilityLookup,
+  itemsById: RecordMap<Item>,
+): Shortage[] {
+  return entries.flatMap(entry => {
+    const item = itemsById[entry.itemId];
+    const qty = item
+      ? getLineShortageQty(entry.qty, lookUpAvailability(item))
+      : 0;
+    return item && qty > 0 ? [{ itemName: item.name, qty }] : [];
+  });
+}
+
 /** A delivered event holds its units, so only an upcoming one can be short. */
 export function listShortages(
   event: RentalEvent,
   stock: StockIndex,
   itemsById: RecordMap<Item>,
 ): Shortage[] {
-  if (!isUpcoming(event)) {
-    return [];
-  }
-  const lookUpAvailability = createEventAvailabilityLookup(stock, event);
-  return event.lines.flatMap(line => {
-    const item = itemsById[line.itemId];
-    const qty = item
-      ? getLineShortageQty(line.qty, lookUpAvailability(item))
-      : 0;
-    return item && qty > 0 ? [{ itemName: item.name, qty }] : [];
-  });
+  return isUpcoming(event)
+    ? listEntryShortages(
+        event.lines,
+        createEventAvailabilityLookup(stock, event),
+        itemsById,
+      )
+    : [];
 }
 
 /** Only the raise that starts a shortage needs confirmation. */

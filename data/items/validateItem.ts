@@ -12,6 +12,7 @@ import {
   type ValidationIssue,
 } from '../rule';
 import { type Item, itemSchema } from '../schema';
+import { joinSentences } from '../text';
 
 export function createRecordsStockIndex({
   records,
@@ -66,14 +67,12 @@ function getQuantityError(
   }
 
   const { formatCount, formatNumber } = context.formatter;
-  return [
+  return joinSentences([
     busiestDay && describeBusiestDay(busiestDay, reservations, context),
     outOfServiceQty > 0 &&
       `${formatCount(outOfServiceQty, 'is', 'are')} damaged or missing.`,
     `Keep at least ${formatNumber(minimumQty)}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }
 
 /**

@@ -12,7 +12,7 @@ interface ExpoModules {
   modules: { packageName: string; projects?: AndroidProject[] }[];
 }
 
-export interface LinkedLibraries {
+interface LinkedLibraries {
   packageNames: string[];
   /** Empty on iOS. */
   androidDirectories: string[];

@@ -13,7 +13,7 @@ export interface Check {
 }
 
 export const APPLICATION_ID = 'app.bunting.rentals';
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
 export const OUTPUT_DIRECTORY = resolvePath('build/native');
 
 /** Resolves `segments` against the project root. */

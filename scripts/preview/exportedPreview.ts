@@ -7,7 +7,7 @@ import sirv from 'sirv';
 import { REPOSITORY_DIRECTORY, runExpoCli } from './expoCli';
 import { handlePdfRequest } from './pdfMiddleware';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): void;
 }

@@ -7,7 +7,7 @@ import {
 import { getLineShortageQty } from '@data/events/shortages';
 import type { Formatter } from '@data/formatter';
 
-export interface StockState {
+interface StockState {
   availability: Availability;
   pending: PendingQuantities;
   /** Units that the event being packed needs; 0 outside an event. */

@@ -1,4 +1,5 @@
 import { BackupError, type BackupErrorCode } from '@data/backup/backupError';
+import { joinSentences } from '@data/text';
 
 export interface FailureMessage {
   title: string;
@@ -49,17 +50,13 @@ const IMPORT_FAILURES: Record<BackupErrorCode, FailureMessage> = {
   },
 };
 
-function joinSentences(...sentences: (string | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
-
 export function describeImportFailure(error: unknown): FailureMessage {
   const { code, detail } =
     error instanceof BackupError ? error : new BackupError('writeFailed');
   const { title, message } = IMPORT_FAILURES[code];
   return {
     title,
-    message: joinSentences(detail, message, 'Your data hasn’t changed.'),
+    message: joinSentences([detail, message, 'Your data hasn’t changed.']),
   };
 }
 
@@ -72,5 +69,5 @@ export function describeExportFailure(error: unknown): FailureMessage {
   const advice = isDiskFailure
     ? FREE_SPACE_ADVICE
     : 'A backup of these records couldn’t be imported again, so none was made.';
-  return { title, message: joinSentences(detail, advice) };
+  return { title, message: joinSentences([detail, advice]) };
 }

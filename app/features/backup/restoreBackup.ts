@@ -87,7 +87,7 @@ export function restoreBackup(
         selectRecords(getState()),
       );
       const renamedRecords = renamePhotoFiles(backup.records, newFileNames);
-      // The restored records are exactly as safe as this backup is recent.
+      // This archive is the latest backup of the restored records.
       const records = {
         ...renamedRecords,
         settings: {

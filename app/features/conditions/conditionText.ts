@@ -1,4 +1,4 @@
-import { convertInstantToDate } from '@data/dates';
+import { convertTimestampToDate } from '@data/dates';
 import type { Formatter } from '@data/formatter';
 import type { Condition, ConditionRecord } from '@data/schema';
 
@@ -25,6 +25,6 @@ export function formatConditionSource(
   record: ConditionRecord,
   formatter: Formatter,
 ): string {
-  const date = convertInstantToDate(new Date(record.createdAt));
+  const date = convertTimestampToDate(record.createdAt);
   return `${record.eventName ?? 'Reported in storage'} · ${formatter.formatDate(date)}`;
 }

@@ -13,12 +13,9 @@ import type {
   Item,
   RentalEvent,
 } from '@data/schema';
+import { joinSentences } from '@data/text';
 
 import { formatDialogLines } from './formatDialogLines';
-
-function joinSentences(sentences: (string | false)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
 
 export function createShortDeliveryConfirmation(
   event: RentalEvent,
@@ -90,7 +87,7 @@ export function createDeleteConfirmation(
   };
 }
 
-export function createOverbookingConfirmation(
+export function createLineOverbookingConfirmation(
   itemName: string,
   qty: number,
   availability: Availability,

@@ -1,7 +1,7 @@
 import type { AvailabilityLookup, StockIndex } from '@data/availability';
 import {
   createEventAvailabilityLookup,
-  getLineShortageQty,
+  listEntryShortages,
   type Shortage,
 } from '@data/events/shortages';
 import { sumQtyByItemId } from '@data/kits/entries';
@@ -30,18 +30,13 @@ export function createEventStock(
 }
 
 /** Returns the items that are short once `entries` are added to the event's lines. */
-export function listEntryShortages(
+export function listSelectionShortages(
   entries: KitEntry[],
   { itemsById, lookUpAvailability, getLineQty }: EventStock,
 ): Shortage[] {
-  return entries.flatMap(entry => {
-    const item = itemsById[entry.itemId];
-    const qty = item
-      ? getLineShortageQty(
-          getLineQty(item.id) + entry.qty,
-          lookUpAvailability(item),
-        )
-      : 0;
-    return item && qty > 0 ? { itemName: item.name, qty } : [];
-  });
+  const totalEntries = entries.map(({ itemId, qty }) => ({
+    itemId,
+    qty: getLineQty(itemId) + qty,
+  }));
+  return listEntryShortages(totalEntries, lookUpAvailability, itemsById);
 }

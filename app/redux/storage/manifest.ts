@@ -13,7 +13,7 @@ const databaseNamesSchema = z.object({
 });
 
 /** The single row that points at the database with the current records. */
-export type Manifest = z.infer<typeof versionSchema> & DatabaseNames;
+type Manifest = z.infer<typeof versionSchema> & DatabaseNames;
 export type DatabaseNames = z.infer<typeof databaseNamesSchema>;
 
 export class NewerFormatError extends Error {}

@@ -7,7 +7,7 @@ import type { FileService, Services } from '@app/services/types';
 
 import { ignoreFailure } from './ignoreFailure';
 
-export type DraftCopyResult =
+type DraftCopyResult =
   | { isCopied: true; copiedFileNames: string[] }
   | { isCopied: false; message: string };
 

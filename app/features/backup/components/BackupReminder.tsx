@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { selectSettings } from '@app/redux/selectors';
 import { applyRule } from '@app/redux/thunks';
 import { dismissBackupReminder } from '@data/backup/reminder';
-import { convertInstantToDate } from '@data/dates';
+import { convertTimestampToDate } from '@data/dates';
 
 import { selectIsBackupReminderDue } from '../selectors';
 
@@ -30,7 +30,7 @@ export function BackupReminder(): ReactElement | null {
       tone="warning"
       message={
         lastBackupAt
-          ? `No backup since ${formatDate(convertInstantToDate(new Date(lastBackupAt)))}`
+          ? `No backup since ${formatDate(convertTimestampToDate(lastBackupAt))}`
           : 'No backup yet'
       }
       action={{

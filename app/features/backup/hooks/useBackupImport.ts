@@ -11,7 +11,7 @@ import type { BackupProgress } from '../progress';
 import { restoreBackup } from '../restoreBackup';
 import { removeDirectory } from '../workDirectory';
 
-export type ImportStep =
+type ImportStep =
   | { name: 'idle' }
   | { name: 'inspecting'; progress: BackupProgress }
   | { name: 'preview'; backup: InspectedBackup }
@@ -19,7 +19,7 @@ export type ImportStep =
   | { name: 'restored' }
   | { name: 'failed'; failure: FailureMessage };
 
-export interface BackupImport {
+interface BackupImport {
   step: ImportStep;
   /** The picker is open or copying the file, or a later step is running. */
   isBusy: boolean;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StatusText } from '@app/components/StatusText';
 import { useFormatter } from '@app/hooks/useFormatter';
 import type { EventLine } from '@data/schema';
+import { joinDetails } from '@data/text';
 
 /** A line's photo count and return note, or nothing when it has neither. */
 export function EvidenceSummary({
@@ -12,12 +13,10 @@ export function EvidenceSummary({
 }): ReactElement | null {
   const { formatCount } = useFormatter();
   const hasPhotos = line.photos.length > 0;
-  const text = [
+  const text = joinDetails([
     hasPhotos && formatCount(line.photos.length, 'photo'),
     line.returnNote,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   return text === '' ? null : (
     <StatusText
       text={text}

@@ -18,8 +18,8 @@ import { LIMITS } from '@data/limits';
 import type { Item } from '@data/schema';
 
 import {
+  createLineOverbookingConfirmation,
   createLineRemovalConfirmation,
-  createOverbookingConfirmation,
 } from '../confirmations';
 import type { LineDetails } from '../hooks/useLine';
 import { selectLineAvailability } from '../selectors';
@@ -51,7 +51,7 @@ export function EditablePackingRow({
     if (
       !needsConfirmation ||
       (await dialogs.requestConfirmation(
-        createOverbookingConfirmation(name, qty, availability, formatter),
+        createLineOverbookingConfirmation(name, qty, availability, formatter),
       ))
     ) {
       await applyRuleAction(

@@ -10,6 +10,7 @@ import { COMPACT_FONT_SCALE, SPACING } from '@app/theme/tokens';
 import { isUpcoming } from '@data/events/status';
 import { getDayOfMonth } from '@data/formatter';
 import type { RentalEvent } from '@data/schema';
+import { joinDetails } from '@data/text';
 
 import { getEventProgress } from '../eventProgress';
 import { EventStatusChip } from './EventStatusChip';
@@ -22,9 +23,10 @@ export function EventRow({ event }: { event: RentalEvent }): ReactElement {
     event,
     formatter,
   );
-  const subtitle = [event.customerName, formatter.formatDateRange(event)]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails([
+    event.customerName,
+    formatter.formatDateRange(event),
+  ]);
 
   return (
     <Touchable

@@ -8,6 +8,7 @@ import { RADII, SPACING } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
 import { findContactLinks } from '@data/events/contact';
 import type { RentalEvent } from '@data/schema';
+import { joinDetails } from '@data/text';
 
 import { ContactLinks } from './ContactLinks';
 import { EventProgressView } from './EventProgressView';
@@ -22,12 +23,8 @@ export function EventSummaryCard({
   const palette = usePalette();
   const { formatDateRange } = useFormatter();
   const contactLinks = findContactLinks(event.customerContact ?? '');
-  const dateAndVenue = [formatDateRange(event), event.venue]
-    .filter(Boolean)
-    .join(' · ');
-  const customer = [event.customerName, event.customerContact]
-    .filter(Boolean)
-    .join(' · ');
+  const dateAndVenue = joinDetails([formatDateRange(event), event.venue]);
+  const customer = joinDetails([event.customerName, event.customerContact]);
 
   return (
     <View style={[styles.card, { backgroundColor: palette.surface }]}>

@@ -20,6 +20,7 @@ import {
 } from '@data/events/counts';
 import { countCondition } from '@data/events/returns';
 import type { ReturnCondition } from '@data/schema';
+import { joinDetails } from '@data/text';
 
 import type { LineDetails } from '../hooks/useLine';
 import { ConditionButton } from './ConditionButton';
@@ -57,14 +58,12 @@ export function ReturnRow({
   }
 
   const isClosed = status === 'closed';
-  const caption = [
+  const caption = joinDetails([
     !isClosed &&
       `${formatNumber(getCountedQty(line))} of ${formatNumber(line.qty)}`,
     line.photos.length > 0 && formatCount(line.photos.length, 'photo'),
     line.returnNote,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <>

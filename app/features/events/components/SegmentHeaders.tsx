@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@app/components/Notice';
 import { SectionHeader } from '@app/components/SectionHeader';
 import { useFormatter } from '@app/hooks/useFormatter';
-import { convertInstantToDate } from '@data/dates';
+import { convertTimestampToDate } from '@data/dates';
 import { getCountedQty, getEventTotals } from '@data/events/counts';
 import { canReturnToLoading } from '@data/events/loading';
 import { isUpcoming } from '@data/events/status';
@@ -91,7 +91,7 @@ export function ReturnHeader({ event }: { event: RentalEvent }): ReactElement {
 
   if (event.status === 'closed') {
     const closedDate = event.closedAt
-      ? convertInstantToDate(new Date(event.closedAt))
+      ? convertTimestampToDate(event.closedAt)
       : event.endDate;
     return (
       <>

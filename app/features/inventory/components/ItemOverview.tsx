@@ -16,6 +16,7 @@ import { useServices } from '@app/services/ServicesContext';
 import { getTint, RADII, SIZES, SPACING } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';
 import type { Item } from '@data/schema';
+import { joinDetails } from '@data/text';
 
 import { useItemSummary } from '../hooks/useItemSummary';
 
@@ -28,7 +29,7 @@ export function ItemOverview({ item }: { item: Item }): ReactElement {
   const { choosePhotoSource, overlay } = useAddItemPhotos(item);
   const [viewerIndex, setViewerIndex] = useState<number>();
   const [cover] = item.photos;
-  const facts = [
+  const details = [
     categoryName,
     item.storageLocation,
     `${formatNumber(item.totalQty)}\u00a0owned`,
@@ -74,7 +75,7 @@ export function ItemOverview({ item }: { item: Item }): ReactElement {
               {item.name}
             </AppText>
             <AppText variant="callout" color="textSecondary">
-              {facts.filter(Boolean).join(' · ')}
+              {joinDetails(details)}
             </AppText>
           </View>
           {item.tags.length > 0 && (

@@ -10,6 +10,7 @@ import { useFormatter } from '@app/hooks/useFormatter';
 import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import { SPACING } from '@app/theme/tokens';
 import type { Item } from '@data/schema';
+import { joinDetails } from '@data/text';
 
 import { useItemSummary } from '../hooks/useItemSummary';
 
@@ -41,7 +42,7 @@ export function ItemRow({ item, trailing }: ItemRowProps): ReactElement {
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
     >
       <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </AppText>
       {pending && <ConditionFlags pending={pending} style={styles.flags} />}
     </GroupedRow>

@@ -10,7 +10,7 @@ interface CheckboxRowProps {
   picture: ReactNode;
   isChecked: boolean;
   onToggle: () => void;
-  /** Greys the row out. It stays selectable. */
+  /** A dimmed row stays selectable. */
   isDimmed?: boolean;
   isDisabled?: boolean;
   stepper?: ReactNode;

@@ -7,7 +7,7 @@ import { useFormatter } from '@app/hooks/useFormatter';
 import { expandKit } from '@data/kits/entries';
 import type { Kit } from '@data/schema';
 
-import { listEntryShortages } from '../eventStock';
+import { listSelectionShortages } from '../eventStock';
 import type { EventSelection } from '../hooks/useEventSelection';
 import { CheckboxRow } from './CheckboxRow';
 
@@ -29,7 +29,7 @@ export function PickerKitRow({
     itemId,
     qty: (qtyByItemId.get(itemId) ?? 0) + (isSelected ? 0 : qty),
   }));
-  const shortages = listEntryShortages(totalEntries, stock).map(
+  const shortages = listSelectionShortages(totalEntries, stock).map(
     ({ itemName, qty }) => `${formatNumber(qty)} ${itemName}`,
   );
 

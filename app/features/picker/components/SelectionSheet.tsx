@@ -20,7 +20,7 @@ interface SelectionSheetProps {
 }
 
 /** The handle and one line of buttons. A covered screen measures 0, which is not a valid snap point. */
-const MINIMUM_BAR_HEIGHT = 83;
+const MIN_BAR_HEIGHT = 83;
 
 /** A bar with the Add button, which expands to the selected items. */
 export function SelectionSheet({
@@ -30,7 +30,7 @@ export function SelectionSheet({
   const palette = usePalette();
   const bottomInset = useBottomInset();
   const { formatCount } = useFormatter();
-  const [barHeight, setBarHeight] = useState(MINIMUM_BAR_HEIGHT);
+  const [barHeight, setBarHeight] = useState(MIN_BAR_HEIGHT);
   const [isExpanded, setIsExpanded] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
   const itemCount = selection.entries.length;
@@ -79,7 +79,7 @@ export function SelectionSheet({
           <View
             onLayout={event =>
               setBarHeight(
-                Math.max(MINIMUM_BAR_HEIGHT, event.nativeEvent.layout.height),
+                Math.max(MIN_BAR_HEIGHT, event.nativeEvent.layout.height),
               )
             }
           >

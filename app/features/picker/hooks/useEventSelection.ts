@@ -21,7 +21,7 @@ import { addSelection } from '../addSelection';
 import {
   createEventStock,
   type EventStock,
-  listEntryShortages,
+  listSelectionShortages,
 } from '../eventStock';
 import { createOverbookingConfirmation } from '../overbookingConfirmation';
 
@@ -87,7 +87,7 @@ export function useEventSelection(event: RentalEvent): EventSelection {
     if (!navigation.isFocused()) {
       return;
     }
-    const shortages = listEntryShortages(entries, stock);
+    const shortages = listSelectionShortages(entries, stock);
     if (
       shortages.length === 0 ||
       (await dialogs.requestConfirmation(

@@ -7,7 +7,7 @@ import { IconTile } from '@app/components/IconTile';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
 import { selectSettings } from '@app/redux/selectors';
-import { convertInstantToDate } from '@data/dates';
+import { convertTimestampToDate } from '@data/dates';
 
 export function DataSection(): ReactElement {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function DataSection(): ReactElement {
         title="Export backup"
         subtitle={
           lastBackupAt
-            ? `Last exported ${formatDate(convertInstantToDate(new Date(lastBackupAt)))}`
+            ? `Last exported ${formatDate(convertTimestampToDate(lastBackupAt))}`
             : 'Never exported'
         }
         leading={<IconTile icon="tray-arrow-up" tone="success" />}

@@ -11,7 +11,7 @@ import { LIMITS } from './limits';
 const FUZZ_OPTIONS = { seed: 20270110, numRuns: 2000 };
 
 describe('parseAmount', () => {
-  it.each([
+  test.each([
     ['45', 45],
     [' 12.50 ', 12.5],
     ['12,50', 12.5],
@@ -34,7 +34,7 @@ describe('parseAmount', () => {
     expect(parseAmount(text)).toEqual({ isValid: true, value });
   });
 
-  it.each(['', 'lots', '$', '10-20', '1,2,3', '1 2', '1,200,50', '5k', '9%'])(
+  test.each(['', 'lots', '$', '10-20', '1,2,3', '1 2', '1,200,50', '5k', '9%'])(
     'refuses %j as not a number',
     text => {
       expect(parseAmount(text)).toEqual({
@@ -45,7 +45,7 @@ describe('parseAmount', () => {
     },
   );
 
-  it.each(['-3', '−3', '-$3.00', '$-3', '(45.00)'])(
+  test.each(['-3', '−3', '-$3.00', '$-3', '(45.00)'])(
     'refuses the negative %j',
     text => {
       expect(parseAmount(text)).toEqual({
@@ -56,7 +56,7 @@ describe('parseAmount', () => {
     },
   );
 
-  it('names both readings of an ambiguous amount', () => {
+  test('names both readings of an ambiguous amount', () => {
     expect(parseAmount('1.250')).toEqual({
       isValid: false,
       cause: 'ambiguous',
@@ -64,11 +64,11 @@ describe('parseAmount', () => {
     });
   });
 
-  it('reads a lone point as grouping when groupSeparators has it', () => {
+  test('reads a lone point as grouping when groupSeparators has it', () => {
     expect(parseAmount('1.250', ['.'])).toEqual({ isValid: true, value: 1250 });
   });
 
-  it('returns a finite non-negative value or a message for any text', () => {
+  test('returns a finite non-negative value or a message for any text', () => {
     const unit = fc.constantFrom(..."0123456789.,' $€-+eE()kr");
     fc.assert(
       fc.property(fc.oneof(fc.string({ unit }), fc.string()), text => {
@@ -81,7 +81,7 @@ describe('parseAmount', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['en-US', 'USD'],
     ['de-DE', 'EUR'],
     ['fr-FR', 'EUR'],
@@ -104,7 +104,7 @@ describe('parseAmount', () => {
 });
 
 describe('findDecimalSeparator', () => {
-  it.each([
+  test.each([
     ['12,50 €', ','],
     ['1,200.50', '.'],
     ['1,200', undefined],
@@ -115,11 +115,11 @@ describe('findDecimalSeparator', () => {
 });
 
 describe('formatAmountInput', () => {
-  it('shows cents only when there are any', () => {
+  test('shows cents only when there are any', () => {
     expect([300, 12.5].map(formatAmountInput)).toEqual(['300', '12.50']);
   });
 
-  it('writes text that parseAmount reads back unchanged', () => {
+  test('writes text that parseAmount reads back unchanged', () => {
     const amount = fc.oneof(
       fc.nat(9_999_999).map(thousandths => thousandths / 1000),
       fc.double({ min: 0, max: LIMITS.amount, noNaN: true }),
@@ -137,7 +137,7 @@ describe('formatAmountInput', () => {
 });
 
 describe('convertAmountToCents', () => {
-  it('rounds to whole cents without binary error', () => {
+  test('rounds to whole cents without binary error', () => {
     expect([45.1, 0.1, 1.005].map(convertAmountToCents)).toEqual([
       4510, 10, 101,
     ]);

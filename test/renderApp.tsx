@@ -1,4 +1,9 @@
-import { ActionSheetIOS, Platform } from 'react-native';
+import {
+  ActionSheetIOS,
+  AppState,
+  type AppStateStatus,
+  Platform,
+} from 'react-native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@app/App';
@@ -72,6 +77,21 @@ export async function pressElement(
 /** Presses the one visible control with this accessible name. */
 export async function press(name: Label, role = 'button') {
   await pressElement(screen.getByRole(role, { name }));
+}
+
+/** The second tap arrives before the first has rendered. */
+export async function pressTwice(name: Label) {
+  const button = screen.getByRole('button', { name });
+  await performAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** Clear the `AppState.addEventListener` mock before the app starts. */
+export async function changeAppState(status: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await performAction(() => calls.forEach(([, listener]) => listener(status)));
 }
 
 export async function openTab(title: 'Events' | 'Inventory' | 'Settings') {

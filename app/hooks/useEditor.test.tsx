@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEvent, buildItem } from '@test/builders';
 import { renderEventDetail } from '@test/eventScreens';
-import { pressTwice } from '@test/faults/screenFaults';
 import {
   chooseMenuAction,
   getOpenDialog,
   press,
+  pressTwice,
   typeText,
 } from '@test/renderApp';
 

@@ -17,27 +17,30 @@ function listNames(records: BusinessRecords) {
 describe('saveCategory', () => {
   const newInput = { categoryId: 'new', isNew: true, name: ' Tableware ' };
 
-  it('adds a trimmed name at the end of the list', () => {
+  test('adds a trimmed name at the end of the list', () => {
     expect(
       listNames(runRule(buildRecords(), saveCategory, newInput)).at(-1),
     ).toBe('Tableware');
   });
 
-  it('changes nothing when the same input is saved again', () => {
+  test('changes nothing when the same input is saved again', () => {
     const records = runRule(buildRecords(), saveCategory, newInput);
     expect(runRule(records, saveCategory, newInput)).toEqual(records);
   });
 
-  it.each(['Boards', 'SIGNS'])('renames to %s and keeps the position', name => {
-    const records = runRule(buildRecords(), saveCategory, {
-      categoryId: signsId,
-      isNew: false,
-      name,
-    });
-    expect(listNames(records)[2]).toBe(name);
-  });
+  test.each(['Boards', 'SIGNS'])(
+    'renames to %s and keeps the position',
+    name => {
+      const records = runRule(buildRecords(), saveCategory, {
+        categoryId: signsId,
+        isNew: false,
+        name,
+      });
+      expect(listNames(records)[2]).toBe(name);
+    },
+  );
 
-  it.each([
+  test.each([
     ['  ', 'Enter a name.'],
     ['x'.repeat(81), 'Use 80 characters or fewer.'],
     [' sIGNS ', 'You already have a category called “Signs”.'],
@@ -47,7 +50,7 @@ describe('saveCategory', () => {
     ).toEqual([{ field: 'name', message }]);
   });
 
-  it('does not recreate a deleted category', () => {
+  test('does not recreate a deleted category', () => {
     expect(
       getRuleIssues(buildRecords(), saveCategory, {
         ...newInput,
@@ -58,7 +61,7 @@ describe('saveCategory', () => {
 });
 
 describe('moveCategory', () => {
-  it.each([
+  test.each([
     [-1, ['Arches', 'Signs', 'Backdrops', 'Props']],
     [1, ['Arches', 'Backdrops', 'Props', 'Signs']],
   ] as const)(
@@ -72,7 +75,7 @@ describe('moveCategory', () => {
     },
   );
 
-  it.each([
+  test.each([
     [archesId, -1],
     [otherId, 1],
   ] as const)(
@@ -84,7 +87,7 @@ describe('moveCategory', () => {
     },
   );
 
-  it('reorders categories that have equal sort values', () => {
+  test('reorders categories that have equal sort values', () => {
     const categories = indexById(
       ['A', 'B'].map(name => ({ id: name, name, sort: 0 })),
     );
@@ -97,7 +100,7 @@ describe('moveCategory', () => {
 });
 
 describe('deleteCategory', () => {
-  it('needs no destination for an empty category', () => {
+  test('needs no destination for an empty category', () => {
     expect(
       listNames(
         runRule(buildRecords(), deleteCategory, { categoryId: signsId }),
@@ -105,7 +108,7 @@ describe('deleteCategory', () => {
     ).not.toContain('Signs');
   });
 
-  it('moves its active and archived items, and no others', () => {
+  test('moves its active and archived items, and no others', () => {
     const items = [
       buildItem(),
       buildItem({ archived: true }),
@@ -122,7 +125,7 @@ describe('deleteCategory', () => {
     ]);
   });
 
-  it.each([undefined, archesId, 'unknown'])(
+  test.each([undefined, archesId, 'unknown'])(
     'rejects destinationId=%s for a category with items',
     destinationId => {
       expect(
@@ -134,7 +137,7 @@ describe('deleteCategory', () => {
     },
   );
 
-  it('keeps the last category', () => {
+  test('keeps the last category', () => {
     const categories = indexById([{ id: 'last', name: 'Last', sort: 0 }]);
     expect(
       getRuleIssues({ ...buildRecords(), categories }, deleteCategory, {

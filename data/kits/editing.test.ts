@@ -9,7 +9,7 @@ const kit = buildKit({ entries: [entry] });
 const records = buildRecords({ items: [arch] });
 
 describe('saveKit', () => {
-  it('stores a new kit with a trimmed name', () => {
+  test('stores a new kit with a trimmed name', () => {
     const { kits } = runRule(records, saveKit, {
       kit: { ...kit, name: ' Ceremony ' },
       isNew: true,
@@ -17,7 +17,7 @@ describe('saveKit', () => {
     expect(kits).toEqual({ [kit.id]: kit });
   });
 
-  it('drops the entry of a deleted item', () => {
+  test('drops the entry of a deleted item', () => {
     const entries = [entry, { itemId: 'deleted', qty: 1 }];
     const { kits } = runRule(records, saveKit, {
       kit: { ...kit, entries },
@@ -26,7 +26,7 @@ describe('saveKit', () => {
     expect(kits[kit.id].entries).toEqual([entry]);
   });
 
-  it('keeps the entry of an archived item, which can be restored', () => {
+  test('keeps the entry of an archived item, which can be restored', () => {
     const items = [{ ...arch, archived: true }];
     const { kits } = runRule(buildRecords({ items }), saveKit, {
       kit,
@@ -35,7 +35,7 @@ describe('saveKit', () => {
     expect(kits[kit.id].entries).toEqual([entry]);
   });
 
-  it.each([
+  test.each([
     [{ name: '' }, 'name', 'Enter a name.'],
     [{ entries: [] }, 'entries', 'Add at least one item.'],
     [
@@ -57,7 +57,7 @@ describe('saveKit', () => {
     ).toEqual([{ field, message }]);
   });
 
-  it.each([
+  test.each([
     [300, []],
     [301, [{ field: 'entries', message: 'A kit can have up to 300 items.' }]],
   ])('applies the entry limit to %d items', (length, expectedIssues) => {
@@ -71,7 +71,7 @@ describe('saveKit', () => {
     ).toEqual(expectedIssues);
   });
 
-  it('does not recreate a deleted kit', () => {
+  test('does not recreate a deleted kit', () => {
     expect(getRuleIssues(records, saveKit, { kit, isNew: false })).toEqual([
       { message: 'This kit has been deleted.' },
     ]);
@@ -79,7 +79,7 @@ describe('saveKit', () => {
 });
 
 describe('deleteKit', () => {
-  it('removes the kit and keeps its items', () => {
+  test('removes the kit and keeps its items', () => {
     expect(
       runRule(buildRecords({ items: [arch], kits: [kit] }), deleteKit, kit.id),
     ).toEqual(records);

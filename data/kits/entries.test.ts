@@ -12,7 +12,7 @@ const chairs = { itemId: 'chair', qty: 3 };
 const arches = { itemId: 'arch', qty: 1 };
 
 describe('mergeEntries', () => {
-  it('sums the entries of one item at its first position', () => {
+  test('sums the entries of one item at its first position', () => {
     expect(mergeEntries([chairs, arches, chairs])).toEqual([
       { ...chairs, qty: 6 },
       arches,
@@ -21,13 +21,13 @@ describe('mergeEntries', () => {
 });
 
 describe('subtractEntries', () => {
-  it('keeps the remaining units', () => {
+  test('keeps the remaining units', () => {
     expect(subtractEntries([{ ...chairs, qty: 5 }], [chairs])).toEqual([
       { ...chairs, qty: 2 },
     ]);
   });
 
-  it('never returns a quantity below 1', () => {
+  test('never returns a quantity below 1', () => {
     expect(subtractEntries([{ ...chairs, qty: 2 }], [chairs, arches])).toEqual(
       [],
     );
@@ -35,18 +35,18 @@ describe('subtractEntries', () => {
 });
 
 describe('setEntryQty', () => {
-  it('appends a new item', () => {
+  test('appends a new item', () => {
     expect(setEntryQty([chairs], 'arch', 1)).toEqual([chairs, arches]);
   });
 
-  it('keeps the position of a changed item', () => {
+  test('keeps the position of a changed item', () => {
     expect(setEntryQty([chairs, arches], 'chair', 9)).toEqual([
       { ...chairs, qty: 9 },
       arches,
     ]);
   });
 
-  it('removes the item when qty is undefined', () => {
+  test('removes the item when qty is undefined', () => {
     expect(setEntryQty([chairs, arches], 'chair', undefined)).toEqual([arches]);
   });
 });
@@ -57,13 +57,13 @@ describe('expandKit', () => {
     buildItem({ id: 'arch', archived: true }),
   ]);
 
-  it('skips and names an archived item', () => {
+  test('skips and names an archived item', () => {
     expect(
       expandKit(buildKit({ entries: [chairs, arches] }), itemsById),
     ).toEqual({ entries: [chairs], skippedNames: ['White arch'] });
   });
 
-  it('skips a deleted item', () => {
+  test('skips a deleted item', () => {
     const entries = [{ itemId: 'deleted', qty: 1 }, chairs];
     expect(expandKit(buildKit({ entries }), itemsById).entries).toEqual([
       chairs,

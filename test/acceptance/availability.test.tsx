@@ -40,14 +40,14 @@ async function checkAvailability(lists: RecordLists, date?: string) {
 }
 
 describe('acceptance', () => {
-  it('4: shows 0 free and the conflicting event on an overlapping date', async () => {
+  test('check 4: shows 0 free and the conflicting event on an overlapping date', async () => {
     await checkAvailability({ events: [eventA] }, '2027-06-11');
 
     expect(screen.getByText('0 of 2 free · Fully booked')).toBeVisible();
     expect(screen.getByText('On “Event A”')).toBeVisible();
   });
 
-  it('5: shows 2 free on the day after the event', async () => {
+  test('check 5: shows 2 free on the day after the event', async () => {
     await checkAvailability({ events: [eventA] }, '2027-06-12');
 
     expect(screen.getByText('2 of 2 free')).toBeVisible();
@@ -63,7 +63,7 @@ describe('availability check', () => {
     lines: [buildDeliveredLine(arch, { qty: 2 })],
   });
 
-  it('shows the shortage of the busiest day in a range, and both events', async () => {
+  test('shows the shortage of the busiest day in a range, and both events', async () => {
     const events = [
       buildEvent({
         name: 'Gala',
@@ -85,13 +85,13 @@ describe('availability check', () => {
     expect(screen.getByText('On “Gala” and “Fair”')).toBeVisible();
   });
 
-  it('says Overdue today while an event is past its end date', async () => {
+  test('says Overdue today while an event is past its end date', async () => {
     await checkAvailability({ events: [overdueEvent] });
 
     expect(screen.getByText('0 of 2 free · Overdue')).toBeVisible();
   });
 
-  it('shows overdue units as free tomorrow, with a notice', async () => {
+  test('shows overdue units as free tomorrow, with a notice', async () => {
     await checkAvailability({ events: [overdueEvent] });
     await press('Tomorrow', 'radio');
 
@@ -99,7 +99,7 @@ describe('availability check', () => {
     expect(screen.getByText('Overdue from “Store opening”')).toBeVisible();
   });
 
-  it('says when nothing is free because units are damaged or missing', async () => {
+  test('says when nothing is free because units are damaged or missing', async () => {
     await checkAvailability({
       conditionRecords: [
         buildConditionRecord(arch),
@@ -111,7 +111,7 @@ describe('availability check', () => {
     expect(screen.getByText('1 damaged, 1 missing')).toBeVisible();
   });
 
-  it('includes the turnaround and says so', async () => {
+  test('includes the turnaround and says so', async () => {
     await checkAvailability(
       { events: [eventA], settings: { turnaroundDays: 1 } },
       '2027-06-12',
@@ -123,7 +123,7 @@ describe('availability check', () => {
     ).toBeVisible();
   });
 
-  it('refuses a range of more than 366 days', async () => {
+  test('refuses a range of more than 366 days', async () => {
     await checkAvailability({});
     await typeText('End date', '2028-06-01');
 
@@ -133,7 +133,7 @@ describe('availability check', () => {
     expect(screen.queryByText('2 of 2 free')).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['Booked', 'White arch', 'Gold chair'],
     ['Furniture', 'Gold chair', 'White arch'],
   ])('filters by %s', async (label, expectedName, hiddenName) => {
@@ -144,7 +144,7 @@ describe('availability check', () => {
     expect(screen.queryByText(hiddenName)).toBeNull();
   });
 
-  it('opens a conflicting event', async () => {
+  test('opens a conflicting event', async () => {
     await checkAvailability({ events: [eventA] }, '2027-06-10');
     await press(/White arch/);
     await chooseMenuAction('Event A · Jun 10–11');

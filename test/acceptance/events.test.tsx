@@ -21,6 +21,12 @@ const arch = buildItem({ name: 'White arch' });
 const plinth = buildItem({ name: 'Plinth', totalQty: 5 });
 
 describe('check 1: empty start', () => {
+  test('launch hides the splash screen', async () => {
+    const services = await renderApp();
+
+    expect(services.splashScreen.isVisible).toBe(false);
+  });
+
   test('Events shows its empty state', async () => {
     await renderApp();
 

@@ -47,7 +47,7 @@ async function renderInventory(...options: Parameters<typeof renderApp>) {
   return services;
 }
 
-test('acceptance check 10: deleting an item on an Out event is blocked with an explanation', async () => {
+test('check 10: deleting an item on an Out event is blocked with an explanation', async () => {
   const services = await renderInventory({ items: [arch], events: [outEvent] });
   await press(/White arch/);
   await press('Edit');
@@ -119,19 +119,19 @@ describe('inventory list', () => {
 });
 
 describe('item detail', () => {
-  test('shows the fields, and opens the photo viewer', async () => {
-    await renderInventory({
-      items: [
-        {
-          ...napkin,
-          photos: [buildPhoto(), buildPhoto({ caption: 'Folded' })],
-        },
-      ],
-    });
+  test('shows the category, location, quantity and value', async () => {
+    await renderInventory({ items: [napkin] });
     await press(/Sage napkin/);
+
     expect(
       screen.getByText('Linens · Shelf B · 200 owned · $3.50 each'),
     ).toBeVisible();
+  });
+
+  test('opens a photo in the viewer', async () => {
+    const photos = [buildPhoto(), buildPhoto({ caption: 'Folded' })];
+    await renderInventory({ items: [{ ...napkin, photos }] });
+    await press(/Sage napkin/);
 
     await press('View photo 2');
 

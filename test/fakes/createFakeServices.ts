@@ -1,8 +1,4 @@
-import type {
-  DeviceLocale,
-  HapticFeedback,
-  Services,
-} from '@app/services/types';
+import type { DeviceLocale, Services } from '@app/services/types';
 import { convertDateToInstant } from '@data/dates';
 
 import { TODAY } from '../builders';
@@ -35,7 +31,6 @@ export function createFakeServices({
   const databases = createFakeDatabases();
   const files = createFakeFiles();
   const camera = createFakeCamera(files);
-  const haptics: HapticFeedback[] = [];
   const urls = { ...createFaultInjector<'openUrl'>(), opened: [] as string[] };
   const splashScreen = { isVisible: true };
   let currentTime = convertDateToInstant(today);
@@ -53,9 +48,7 @@ export function createFakeServices({
     archive: createFakeArchive(files),
     dialogs: createFakeDialogs(),
     components: createFakeComponents(camera),
-    triggerHaptic(feedback) {
-      haptics.push(feedback);
-    },
+    triggerHaptic: () => undefined,
     async openUrl(url) {
       await urls.beginOperation('openUrl');
       urls.opened.push(url);
@@ -73,7 +66,6 @@ export function createFakeServices({
     ...services,
     databases,
     camera,
-    haptics,
     urls,
     splashScreen,
     setCurrentTime(time: Date) {

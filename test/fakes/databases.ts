@@ -5,7 +5,7 @@ import { createFaultInjector } from './faults';
 const MAX_KEY_COUNT = 999;
 const MAX_ROW_BYTES = 2_000_000;
 
-export type DatabaseContents = Record<string, Record<string, string>>;
+type DatabaseContents = Record<string, Record<string, string>>;
 
 function assertKeyCount(keys: string[]) {
   if (keys.length > MAX_KEY_COUNT) {

@@ -1,6 +1,6 @@
 import type { AlertOptions, DialogService } from '@app/services/types';
 
-export interface OpenDialog extends AlertOptions {
+interface OpenDialog extends AlertOptions {
   buttonLabels: string[];
 }
 

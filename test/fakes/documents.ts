@@ -10,7 +10,7 @@ export function createFakeDocuments(files: FakeFiles) {
   const queue: { name: string; bytes: Uint8Array }[] = [];
   const savedFiles: ExportedFile[] = [];
   let selectionCount = 0;
-  let isNextSaveCancelled = false;
+  let isNextSaveCanceled = false;
 
   const service: DocumentService = {
     async selectDocument() {
@@ -27,8 +27,8 @@ export function createFakeDocuments(files: FakeFiles) {
     },
     async saveDocument(file) {
       await faults.beginOperation('saveDocument');
-      if (isNextSaveCancelled) {
-        isNextSaveCancelled = false;
+      if (isNextSaveCanceled) {
+        isNextSaveCanceled = false;
         return 'cancelled';
       }
       savedFiles.push(readExportedFile(files, file));
@@ -44,7 +44,7 @@ export function createFakeDocuments(files: FakeFiles) {
       queue.push({ name, bytes: Buffer.from(content) });
     },
     cancelNextSave() {
-      isNextSaveCancelled = true;
+      isNextSaveCanceled = true;
     },
   };
 }

@@ -1,4 +1,4 @@
-export interface FaultInjector<Operation extends string> {
+interface FaultInjector<Operation extends string> {
   /** Every operation so far, in order. */
   operations: Operation[];
   /** Makes the next `operation` reject, after `skipCount` successful ones. */

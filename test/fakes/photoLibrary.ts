@@ -12,7 +12,6 @@ type QueuedSelection =
 /** With an empty queue, the user cancels. */
 export function createFakePhotoLibrary(files: FakeFiles) {
   const queue: QueuedSelection[] = [];
-  const requestedMaxCounts: number[] = [];
   let fileCount = 0;
 
   function writePhoto(photo: LibraryPhoto) {
@@ -27,7 +26,6 @@ export function createFakePhotoLibrary(files: FakeFiles) {
   }
 
   return {
-    requestedMaxCounts,
     queueSelection(photos: LibraryPhoto[], failedCount = 0) {
       queue.push({ photos, failedCount });
     },
@@ -38,7 +36,6 @@ export function createFakePhotoLibrary(files: FakeFiles) {
       if (maxCount < 1) {
         throw new Error(`maxCount must be at least 1, received ${maxCount}`);
       }
-      requestedMaxCounts.push(maxCount);
       const selection = queue.shift();
       if (!selection) {
         return { status: 'cancelled' };

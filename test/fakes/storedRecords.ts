@@ -31,6 +31,10 @@ export function readStoredRecords(services: FakeServices) {
   return createRecordStorage(services).read();
 }
 
+export async function readStoredItems(services: FakeServices) {
+  return Object.values((await readStoredRecords(services)).items);
+}
+
 /** Resolves to a new store over `services` once its load has settled. */
 export async function launchStore(services: FakeServices) {
   const store = createAppStore(services);

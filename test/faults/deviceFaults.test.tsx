@@ -7,6 +7,7 @@ import { CAMERA_IMAGE } from '@test/fakes/images';
 import { readStoredPhotos, readStoredRecords } from '@test/fakes/storedRecords';
 import {
   advanceTime,
+  changeAppState,
   getOpenDialog,
   performAction,
   press,
@@ -16,7 +17,6 @@ import {
 } from '@test/renderApp';
 
 import { LISTS, openScreen, party, readStoredLoadedQty } from './scenario';
-import { changeAppState } from './screenFaults';
 
 let services: FakeServices;
 

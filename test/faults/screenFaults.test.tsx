@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { Provider as StoreProvider } from 'react-redux';
 
+import { replaceRecords } from '@app/redux/thunks';
 import { buildRecords } from '@test/builders';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 import { readStoredRecords } from '@test/fakes/storedRecords';
 import {
   getOpenDialog,
   openTab,
+  performAction,
   press,
   pressDialogButton,
+  pressTwice,
   renderApp,
   typeText,
 } from '@test/renderApp';
@@ -19,7 +23,12 @@ import {
   party,
   readStoredLoadedQty,
 } from './scenario';
-import { pressTwice, replaceAppRecords } from './screenFaults';
+
+/** Replaces the records under the open screen, as a restore does. */
+async function replaceAppRecords(records) {
+  const { store } = screen.UNSAFE_getByType(StoreProvider).props;
+  await performAction(() => store.dispatch(replaceRecords(records)));
+}
 
 let services: FakeServices;
 

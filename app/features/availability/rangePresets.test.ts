@@ -1,6 +1,6 @@
 import { getPresetRange } from './rangePresets';
 
-it.each([
+test.each([
   ['tomorrow', '2027-12-31', '2028-01-01', '2028-01-01'],
   ['thisWeekend', '2027-06-07', '2027-06-12', '2027-06-13'],
   ['thisWeekend', '2027-06-12', '2027-06-12', '2027-06-13'],

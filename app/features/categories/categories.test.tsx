@@ -23,7 +23,7 @@ async function openCategories(
   await press(/^Categories/);
 }
 
-it('adds a category', async () => {
+test('adds a category', async () => {
   await openCategories();
   await press('New category');
   await typeText('Name', 'Tableware');
@@ -32,7 +32,7 @@ it('adds a category', async () => {
   expect(screen.getByRole('button', { name: /^Tableware/ })).toBeVisible();
 });
 
-it('renames a category and keeps its items', async () => {
+test('renames a category and keeps its items', async () => {
   await openCategories();
   await press(/^Arches/);
   await typeText('Name', 'Frames');
@@ -43,7 +43,7 @@ it('renames a category and keeps its items', async () => {
   );
 });
 
-it('shows a duplicate name beside the field', async () => {
+test('shows a duplicate name beside the field', async () => {
   await openCategories();
   await press('New category');
   await typeText('Name', 'signs');
@@ -54,7 +54,7 @@ it('shows a duplicate name beside the field', async () => {
   );
 });
 
-it('moves a category to the top', async () => {
+test('moves a category to the top', async () => {
   await openCategories();
   await press('Move Backdrops up');
 
@@ -64,7 +64,7 @@ it('moves a category to the top', async () => {
   expect(screen.getByRole('button', { name: 'Move Arches up' })).toBeEnabled();
 });
 
-it('deletes an empty category after confirmation', async () => {
+test('deletes an empty category after confirmation', async () => {
   await openCategories();
   await press(/^Signs/);
   await press('Delete category');
@@ -73,7 +73,7 @@ it('deletes an empty category after confirmation', async () => {
   expect(screen.queryByText('Signs')).toBeNull();
 });
 
-it('asks where the items of a deleted category go', async () => {
+test('asks where the items of a deleted category go', async () => {
   await openCategories();
   await press(/^Arches/);
   await press('Delete category');
@@ -86,7 +86,7 @@ it('asks where the items of a deleted category go', async () => {
   );
 });
 
-it('explains why the last category cannot be deleted', async () => {
+test('explains why the last category cannot be deleted', async () => {
   const records = buildRecords();
   const categoryId = getDefaultCategoryId('Other');
   await openCategories({

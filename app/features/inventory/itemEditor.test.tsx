@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getPhotoDirectory, getPhotoPath } from '@app/services/paths';
-import type { Item } from '@data/schema';
 import {
   buildConditionRecord,
   buildEvent,
@@ -12,8 +11,7 @@ import {
   getDefaultCategoryId,
   type RecordLists,
 } from '@test/builders';
-import type { FakeServices } from '@test/fakes/createFakeServices';
-import { readStoredRecords } from '@test/fakes/storedRecords';
+import { readStoredItems, readStoredRecords } from '@test/fakes/storedRecords';
 import {
   chooseMenuAction,
   getOpenDialog,
@@ -21,6 +19,7 @@ import {
   performAction,
   press,
   pressDialogButton,
+  pressTwice,
   renderApp,
   typeQuantity,
   typeText,
@@ -61,10 +60,6 @@ async function chooseCategory(label: string) {
         })
       : fireEvent(picker, 'select', { nativeEvent: { position: index } }),
   );
-}
-
-async function readStoredItems(services: FakeServices): Promise<Item[]> {
-  return Object.values((await readStoredRecords(services)).items);
 }
 
 describe('new item', () => {
@@ -136,12 +131,7 @@ describe('new item', () => {
   test('a double tap on Save stores one item', async () => {
     const services = await openNewItem();
     await typeText('Name', 'Festoon');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-
-    await performAction(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressTwice('Save');
 
     expect(await readStoredItems(services)).toHaveLength(1);
   });

@@ -41,7 +41,7 @@ async function readStoredKits(services: FakeServices) {
 }
 
 describe('kit editor', () => {
-  it('creates a kit from the empty state', async () => {
+  test('creates a kit from the empty state', async () => {
     await openKits([]);
     await press('Create kit');
     await typeText('Name', 'Dinner');
@@ -54,7 +54,7 @@ describe('kit editor', () => {
     );
   });
 
-  it('refuses a kit without items', async () => {
+  test('refuses a kit without items', async () => {
     await openKits([]);
     await press('Create kit');
     await typeText('Name', 'Dinner');
@@ -65,7 +65,7 @@ describe('kit editor', () => {
     );
   });
 
-  it('saves a new name, a changed quantity and a removed item', async () => {
+  test('saves a new name, a changed quantity and a removed item', async () => {
     const services = await openKits();
     await press(/Ceremony/);
     await typeText('Name', 'Seating');
@@ -78,7 +78,7 @@ describe('kit editor', () => {
     ]);
   });
 
-  it('lists an item that was added from the inventory', async () => {
+  test('lists an item that was added from the inventory', async () => {
     await openKits([{ ...kit, entries: [kit.entries[0]] }]);
     await press(/Ceremony/);
     await press('Add items', 'tab');
@@ -88,7 +88,7 @@ describe('kit editor', () => {
     expect(screen.getByRole('checkbox', { name: /Gold chair/ })).toBeChecked();
   });
 
-  it('asks before Cancel discards a change', async () => {
+  test('asks before Cancel discards a change', async () => {
     await openKits();
     await press(/Ceremony/);
     await press('Increase White arch quantity');
@@ -97,7 +97,7 @@ describe('kit editor', () => {
     expect(getOpenDialog()?.title).toBe('Discard changes?');
   });
 
-  it('deletes a kit after confirmation', async () => {
+  test('deletes a kit after confirmation', async () => {
     await openKits();
     await press(/Ceremony/);
     await press('Delete kit');
@@ -124,7 +124,7 @@ describe('Save as kit', () => {
     return services;
   }
 
-  it('stores the planned quantities under the event’s name', async () => {
+  test('stores the planned quantities under the event’s name', async () => {
     const services = await openEditorFromEvent();
     await press('Save');
 
@@ -133,7 +133,7 @@ describe('Save as kit', () => {
     ]);
   });
 
-  it('names the archived and deleted items that it skips', async () => {
+  test('names the archived and deleted items that it skips', async () => {
     await openEditorFromEvent();
 
     expect(

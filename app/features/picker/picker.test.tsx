@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildConditionRecord,
@@ -13,9 +13,9 @@ import type { FakeServices } from '@test/fakes/createFakeServices';
 import { readStoredRecords } from '@test/fakes/storedRecords';
 import {
   getOpenDialog,
-  performAction,
   press,
   pressDialogButton,
+  pressTwice,
   renderApp,
   typeQuantity,
   typeText,
@@ -54,7 +54,7 @@ async function readStoredLines(services: FakeServices) {
 }
 
 describe('items', () => {
-  it('adds the selected items with their quantities', async () => {
+  test('adds the selected items with their quantities', async () => {
     const services = await openPicker();
     await toggleRow(/White arch/);
     await toggleRow(/Gold chair/);
@@ -68,7 +68,7 @@ describe('items', () => {
     ]);
   });
 
-  it('does not count the event as its own conflict', async () => {
+  test('does not count the event as its own conflict', async () => {
     await openPicker({
       events: [{ ...event, lines: [buildLine(arch, { qty: 2 })] }],
     });
@@ -77,14 +77,14 @@ describe('items', () => {
     expect(screen.getByText('2 already on this event')).toBeVisible();
   });
 
-  it('names the event that holds a fully booked item', async () => {
+  test('names the event that holds a fully booked item', async () => {
     await openPicker({ events: [event, otherEvent] });
 
     expect(screen.getByText('0 of 2 free · Fully booked')).toBeVisible();
     expect(screen.getByText('On “Gala”')).toBeVisible();
   });
 
-  it('flags dirty units, which stay free', async () => {
+  test('flags dirty units, which stay free', async () => {
     await openPicker({
       conditionRecords: [
         buildConditionRecord(chair, { condition: 'dirty', qty: 36 }),
@@ -95,7 +95,7 @@ describe('items', () => {
     expect(screen.getByText('36 need washing')).toBeVisible();
   });
 
-  it('keeps a selected item that the search hides', async () => {
+  test('keeps a selected item that the search hides', async () => {
     await openPicker();
     await toggleRow(/White arch/);
     await typeText('Search inventory', 'chair');
@@ -105,7 +105,7 @@ describe('items', () => {
     expect(screen.getByRole('button', { name: 'Add 2 items' })).toBeEnabled();
   });
 
-  it('leaves out an item whose typed quantity is 0', async () => {
+  test('leaves out an item whose typed quantity is 0', async () => {
     await openPicker();
     await toggleRow(/Gold chair/);
     await typeQuantity('Gold chair quantity', 0);
@@ -115,7 +115,7 @@ describe('items', () => {
     ).toBeDisabled();
   });
 
-  it('creates the first item without leaving the picker', async () => {
+  test('creates the first item without leaving the picker', async () => {
     await openPicker({ items: [] });
     await press('Add your first piece');
     await typeText('Name', 'Neon heart');
@@ -133,14 +133,14 @@ describe('overbooking', () => {
     return services;
   }
 
-  it('adds a booked item after confirmation', async () => {
+  test('adds a booked item after confirmation', async () => {
     const services = await submitBookedArch();
     await pressDialogButton('Add anyway');
 
     expect(await readStoredLines(services)).toEqual(['1 White arch']);
   });
 
-  it('keeps the selection and adds nothing when declined', async () => {
+  test('keeps the selection and adds nothing when declined', async () => {
     const services = await submitBookedArch();
     await pressDialogButton('Keep choosing');
 
@@ -148,7 +148,7 @@ describe('overbooking', () => {
     expect(await readStoredLines(services)).toEqual([]);
   });
 
-  it('names every shortage in one dialog, counting the existing lines', async () => {
+  test('names every shortage in one dialog, counting the existing lines', async () => {
     await openPicker({
       events: [
         { ...event, lines: [buildLine(chair, { qty: 100 })] },
@@ -173,7 +173,7 @@ describe('selection', () => {
     return services;
   }
 
-  it('lists only the selected items in the expanded sheet', async () => {
+  test('lists only the selected items in the expanded sheet', async () => {
     await selectChair();
     await press('Review selection');
 
@@ -181,7 +181,7 @@ describe('selection', () => {
     expect(screen.getByRole('checkbox')).toHaveTextContent(/Gold chair/);
   });
 
-  it('is cleared from the expanded sheet', async () => {
+  test('is cleared from the expanded sheet', async () => {
     await selectChair();
     await press('Review selection');
     await press('Clear selection');
@@ -191,25 +191,21 @@ describe('selection', () => {
     ).not.toBeChecked();
   });
 
-  it('asks before Cancel discards it', async () => {
+  test('asks before Cancel discards it', async () => {
     await selectChair();
     await press('Cancel');
 
     expect(getOpenDialog()?.title).toBe('Discard changes?');
   });
 
-  it('is added once on a double tap', async () => {
+  test('is added once on a double tap', async () => {
     const services = await selectChair();
-    const button = screen.getByRole('button', { name: 'Add 1 item' });
-    await performAction(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressTwice('Add 1 item');
 
     expect(await readStoredLines(services)).toEqual(['1 Gold chair']);
   });
 
-  it('is added once when Add is repeated after a failed write', async () => {
+  test('is added once when Add is repeated after a failed write', async () => {
     const services = await selectChair();
     services.databases.failNext('setMany');
     await press('Add 1 item');
@@ -236,7 +232,7 @@ describe('kits', () => {
     return services;
   }
 
-  it('gives one line of 6 for two kits that each hold 3', async () => {
+  test('gives one line of 6 for two kits that each hold 3', async () => {
     const services = await openKits({ kits: chairKits });
     await toggleRow(/Ceremony/);
     await toggleRow(/Dinner/);
@@ -245,7 +241,7 @@ describe('kits', () => {
     expect(await readStoredLines(services)).toEqual(['6 Gold chair']);
   });
 
-  it('takes back only the units of a deselected kit', async () => {
+  test('takes back only the units of a deselected kit', async () => {
     const services = await openKits({ kits: chairKits });
     await toggleRow(/Ceremony/);
     await toggleRow(/Dinner/);
@@ -255,7 +251,7 @@ describe('kits', () => {
     expect(await readStoredLines(services)).toEqual(['3 Gold chair']);
   });
 
-  it('shows whether all of a kit is free', async () => {
+  test('shows whether all of a kit is free', async () => {
     await openKits({
       kits: [chairKits[0], archKit],
       events: [event, otherEvent],
@@ -269,7 +265,7 @@ describe('kits', () => {
     ).toHaveTextContent(/Short by 1 White arch/);
   });
 
-  it('skips an archived item with a notice', async () => {
+  test('skips an archived item with a notice', async () => {
     const services = await openKits({
       kits: [archKit],
       items: [chair, { ...arch, archived: true }],

@@ -27,7 +27,7 @@ async function choosePickerValue(label: string, value: string) {
   );
 }
 
-it('states that data is never sent anywhere', async () => {
+test('states that data is never sent anywhere', async () => {
   await openSettings();
 
   expect(
@@ -35,14 +35,14 @@ it('states that data is never sent anywhere', async () => {
   ).toBeVisible();
 });
 
-it('shows the business name and the app version', async () => {
+test('shows the business name and the app version', async () => {
   await openSettings({ businessName: 'Petal & Arch' });
 
   expect(screen.getByRole('button', { name: /Petal & Arch/ })).toBeVisible();
   expect(screen.getByText('Bunting 1.0.0')).toBeVisible();
 });
 
-it.each([
+test.each([
   [undefined, 'Never exported'],
   [new Date(2027, 4, 20, 23, 30).toISOString(), 'Last exported May 20'],
 ])('describes lastBackupAt=%s', async (lastBackupAt, expectedText) => {
@@ -51,7 +51,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
-it.each([
+test.each([
   ['Turnaround', '2', { turnaroundDays: 2 }],
   ['Currency', 'EUR', { currencyCode: 'EUR' }],
   ['Photo quality', 'high', { photoQuality: 'high' }],
@@ -64,7 +64,7 @@ it.each([
   );
 });
 
-it('defaults to the phone’s currency', async () => {
+test('defaults to the phone’s currency', async () => {
   await openSettings(
     {},
     { locale: { languageTag: 'en-GB', currencyCode: 'GBP' } },
@@ -73,7 +73,7 @@ it('defaults to the phone’s currency', async () => {
   expect(screen.getByText('GBP (auto)', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });
 
-it('returns to the phone’s currency', async () => {
+test('returns to the phone’s currency', async () => {
   const services = await openSettings({ currencyCode: 'EUR' });
   await choosePickerValue('Currency', 'device');
 
@@ -82,7 +82,7 @@ it('returns to the phone’s currency', async () => {
   ).toBeUndefined();
 });
 
-it('shows a stored currency that is not in the list', async () => {
+test('shows a stored currency that is not in the list', async () => {
   await openSettings({ currencyCode: 'ISK' });
 
   expect(screen.getByText('ISK', INCLUDE_HIDDEN)).toBeOnTheScreen();

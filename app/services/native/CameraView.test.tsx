@@ -39,7 +39,7 @@ beforeEach(() => {
   capturePhotoToFile.mockResolvedValue({ filePath: '/cache/capture.jpg' });
 });
 
-it('is not unavailable while the device list loads', async () => {
+test('is not unavailable while the device list loads', async () => {
   getDefaultCameraDevice.mockReturnValue(new Promise(() => {}));
 
   const { onUnavailable } = await renderCamera();
@@ -48,7 +48,7 @@ it('is not unavailable while the device list loads', async () => {
   expect(Camera).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   ['there is no back camera', async () => undefined],
   ['the device list fails', () => Promise.reject(new Error('CameraX failed'))],
 ])('is unavailable when %s', async (_, loadDevice) => {
@@ -59,7 +59,7 @@ it.each([
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
-it('is unavailable after a session error', async () => {
+test('is unavailable after a session error', async () => {
   const { onUnavailable } = await renderCamera();
 
   getCameraProps().onError(new Error('Camera in use'));
@@ -67,7 +67,7 @@ it('is unavailable after a session error', async () => {
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
-it('is ready only once the session has started', async () => {
+test('is ready only once the session has started', async () => {
   const { onReady } = await renderCamera();
   expect(onReady).not.toHaveBeenCalled();
 
@@ -76,7 +76,7 @@ it('is ready only once the session has started', async () => {
   expect(onReady).toHaveBeenCalledWith({ hasFlash: true });
 });
 
-it('captures a JPEG file', async () => {
+test('captures a JPEG file', async () => {
   const { ref } = await renderCamera();
 
   const path = await ref.current.capturePhoto({ isFlashOn: false });
@@ -85,7 +85,7 @@ it('captures a JPEG file', async () => {
   expect(usePhotoOutput).toHaveBeenCalledWith({ containerFormat: 'jpeg' });
 });
 
-it.each([
+test.each([
   { isFlashOn: true, hasFlash: true, flashMode: 'on' },
   { isFlashOn: true, hasFlash: false, flashMode: 'off' },
   { isFlashOn: false, hasFlash: true, flashMode: 'off' },

@@ -32,7 +32,7 @@ beforeEach(() => {
   });
 });
 
-it('zips the sources in order, without compression', async () => {
+test('zips the sources in order, without compression', async () => {
   await archive.createArchive(SOURCE_PATHS, '/cache/a.zip');
 
   expect(zip).toHaveBeenCalledWith(SOURCE_PATHS, '/cache/a.zip', {
@@ -40,7 +40,7 @@ it('zips the sources in order, without compression', async () => {
   });
 });
 
-it('rejects an existing archive, which Android would append to', async () => {
+test('rejects an existing archive, which Android would append to', async () => {
   exists.mockResolvedValue(true);
 
   await expect(
@@ -49,7 +49,7 @@ it('rejects an existing archive, which Android would append to', async () => {
   expect(zip).not.toHaveBeenCalled();
 });
 
-it('reports each whole percent once and never moves backwards', async () => {
+test('reports each whole percent once and never moves backwards', async () => {
   zip.mockImplementation(async () =>
     emitProgress(0.001, 0.25, 0.251, 0.2, 1, 1),
   );
@@ -60,7 +60,7 @@ it('reports each whole percent once and never moves backwards', async () => {
   expect(onProgress.mock.calls).toEqual([[0.25], [1]]);
 });
 
-it('keeps the progress of concurrent operations apart', async () => {
+test('keeps the progress of concurrent operations apart', async () => {
   zip.mockImplementation(async () => emitProgress(0.25));
   unzip.mockImplementation(async () => emitProgress(0.75));
   const onZipProgress = jest.fn();
@@ -75,7 +75,7 @@ it('keeps the progress of concurrent operations apart', async () => {
   expect(onUnzipProgress.mock.calls).toEqual([[0.75]]);
 });
 
-it('unsubscribes after a failure', async () => {
+test('unsubscribes after a failure', async () => {
   unzip.mockRejectedValue(new Error('ERR_UNSAFE_PATH'));
 
   await expect(
@@ -84,7 +84,7 @@ it('unsubscribes after a failure', async () => {
   expect(listeners.size).toBe(0);
 });
 
-it('extracts only the requested entries', async () => {
+test('extracts only the requested entries', async () => {
   await archive.extractEntries('/cache/a.zip', ['backup.json'], '/out');
 
   expect(unzip).toHaveBeenCalledWith('/cache/a.zip', '/out', {
@@ -92,13 +92,13 @@ it('extracts only the requested entries', async () => {
   });
 });
 
-it('extracts nothing for an empty list, which the library rejects', async () => {
+test('extracts nothing for an empty list, which the library rejects', async () => {
   await archive.extractEntries('/cache/a.zip', [], '/out');
 
   expect(unzip).not.toHaveBeenCalled();
 });
 
-it('rejects the listing of a file that is not a zip', async () => {
+test('rejects the listing of a file that is not a zip', async () => {
   listContents.mockRejectedValue(new Error('ERR_CORRUPT_ARCHIVE'));
 
   await expect(archive.listEntries('/cache/a.txt')).rejects.toThrow('CORRUPT');

@@ -34,7 +34,7 @@ jest.mock('react-native-zip-archive', () => ({}));
 
 afterEach(() => jest.clearAllMocks());
 
-it('holds the splash screen until hideSplashScreen', () => {
+test('holds the splash screen until hideSplashScreen', () => {
   const services = createNativeServices();
   expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
   expect(SplashScreen.hide).not.toHaveBeenCalled();
@@ -44,13 +44,13 @@ it('holds the splash screen until hideSplashScreen', () => {
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
-it('provides the date picker of the platform', () => {
+test('provides the date picker of the platform', () => {
   expect(createNativeServices().components.DatePicker).toBe(
     Platform.select({ ios: IosDatePicker, android: AndroidDatePicker }),
   );
 });
 
-it.each([
+test.each([
   ['selection', 'selection'],
   ['success', 'notificationSuccess'],
   ['warning', 'notificationWarning'],
@@ -60,7 +60,7 @@ it.each([
   expect(trigger).toHaveBeenCalledWith(expectedType);
 });
 
-it('reads the first locale and omits its null fields', () => {
+test('reads the first locale and omits its null fields', () => {
   getLocales.mockReturnValue([
     { languageTag: 'fr', regionCode: null, currencyCode: null },
     { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' },
@@ -69,7 +69,7 @@ it('reads the first locale and omits its null fields', () => {
   expect(createNativeServices().getLocale()).toEqual({ languageTag: 'fr' });
 });
 
-it('rejects a URL that no app handles', async () => {
+test('rejects a URL that no app handles', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('Could not open URL'));
 
   await expect(createNativeServices().openUrl('tel:5550100')).rejects.toThrow(
@@ -84,7 +84,7 @@ describe('PdfView', () => {
     return PdfRendererView.mock.lastCall[0];
   }
 
-  it('percent-encodes the source on iOS only', () => {
+  test('percent-encodes the source on iOS only', () => {
     expect(renderPdf(jest.fn()).source).toBe(
       Platform.select({
         ios: 'file:///cache/Spring%20gala.pdf',
@@ -93,7 +93,7 @@ describe('PdfView', () => {
     );
   });
 
-  it('reports a rendering error', () => {
+  test('reports a rendering error', () => {
     const onError = jest.fn();
 
     renderPdf(onError).onError();

@@ -15,7 +15,7 @@ jest.mock('expo-application', () => ({ applicationId: 'app.example' }));
 
 afterEach(() => jest.resetAllMocks());
 
-it('leaves an iOS database included in the device backup after its first query', async () => {
+test('leaves an iOS database included in the device backup after its first query', async () => {
   const directory =
     '/Library/Application Support/app.example/async-storage/databases/records';
   const exclusionFlags = {};
@@ -42,7 +42,7 @@ it('leaves an iOS database included in the device backup after its first query',
   );
 });
 
-it('opens the named database even when the backup flag cannot be written', async () => {
+test('opens the named database even when the backup flag cannot be written', async () => {
   const storage = { getItem: async () => null };
   createAsyncStorage.mockReturnValue(storage);
   mkdir.mockRejectedValue(new Error('No space left on device'));

@@ -39,25 +39,25 @@ describe.each([
   ['IosDatePicker', openIosPicker],
   ['AndroidDatePicker', openAndroidPicker],
 ])('%s', (_, openPicker) => {
-  it('passes each date as local noon', () => {
+  test('passes each date as local noon', () => {
     expect(openPicker()).toMatchObject({
       value: new Date(2027, 5, 11, 12),
       minimumDate: new Date(2027, 5, 10, 12),
     });
   });
 
-  it.each([0, 23])('reports the local day of an instant at hour %i', hour => {
+  test.each([0, 23])('reports the local day of an instant at hour %i', hour => {
     openPicker().onValueChange({}, new Date(2027, 5, 14, hour, 30));
 
     expect(PROPS.onChange).toHaveBeenCalledWith('2027-06-14');
   });
 
-  it('omits the library’s onChange, which also fires on dismissal', () => {
+  test('omits the library’s onChange, which also fires on dismissal', () => {
     expect(openPicker()).not.toHaveProperty('onChange');
   });
 });
 
-it('replaces the iOS picker when the minimum date changes', () => {
+test('replaces the iOS picker when the minimum date changes', () => {
   render(<IosDatePicker {...PROPS} />);
   const previousPicker = screen.UNSAFE_getByType(DateTimePicker);
 
@@ -68,14 +68,14 @@ it('replaces the iOS picker when the minimum date changes', () => {
   expect(screen.UNSAFE_getByType(DateTimePicker)).not.toBe(previousPicker);
 });
 
-it('shows the date on Android without opening the dialog', () => {
+test('shows the date on Android without opening the dialog', () => {
   render(<AndroidDatePicker {...PROPS} />);
 
   expect(screen.getByText('Jun 11, 2027')).toBeOnTheScreen();
   expect(DateTimePickerAndroid.open).not.toHaveBeenCalled();
 });
 
-it('tells the user when the Android dialog fails', () => {
+test('tells the user when the Android dialog fails', () => {
   const showAlert = jest.spyOn(dialogs, 'showAlert').mockResolvedValue();
 
   openAndroidPicker().onError(new Error('E_NO_ACTIVITY'));

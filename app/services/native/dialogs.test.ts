@@ -15,7 +15,7 @@ function dismissDialog() {
   onDismiss();
 }
 
-it.each([
+test.each([
   ['OK', () => getButton('OK').onPress()],
   ['the Android back button', dismissDialog],
 ])('resolves an alert closed with %s', async (_, closeDialog) => {
@@ -25,7 +25,7 @@ it.each([
   await expect(result).resolves.toBeUndefined();
 });
 
-it.each([
+test.each([
   [true, 'Delete', () => getButton('Delete').onPress()],
   [false, 'Cancel', () => getButton('Cancel').onPress()],
   [false, 'the Android back button', dismissDialog],
@@ -39,7 +39,7 @@ it.each([
   },
 );
 
-it('styles the buttons of a destructive confirmation', () => {
+test('styles the buttons of a destructive confirmation', () => {
   dialogs.requestConfirmation({
     ...CONFIRMATION,
     cancelLabel: 'Keep',

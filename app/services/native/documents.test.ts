@@ -34,7 +34,7 @@ describe('selectDocument', () => {
     );
   });
 
-  it('returns a decoded cache copy whose path omits the original name', async () => {
+  test('returns a decoded cache copy whose path omits the original name', async () => {
     expect(await documents.selectDocument('spreadsheet')).toEqual({
       path: '/cachesDirectory/a b/document',
       directory: '/cachesDirectory/a b',
@@ -42,7 +42,7 @@ describe('selectDocument', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['backup', ['public.zip-archive']],
     [
       'spreadsheet',
@@ -63,7 +63,7 @@ describe('selectDocument', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['the user cancels', CANCELLATION],
     ['the picker is already open', { code: 'ASYNC_OP_IN_PROGRESS' }],
   ])('resolves to undefined when %s', async (_, error) => {
@@ -72,14 +72,14 @@ describe('selectDocument', () => {
     expect(await documents.selectDocument('backup')).toBeUndefined();
   });
 
-  it('rejects when the picker fails', async () => {
+  test('rejects when the picker fails', async () => {
     const error = { code: 'UNABLE_TO_OPEN_FILE_TYPE' };
     nativePicker.pick.mockRejectedValue(error);
 
     await expect(documents.selectDocument('backup')).rejects.toBe(error);
   });
 
-  it('rejects a failed copy, which the library resolves', async () => {
+  test('rejects a failed copy, which the library resolves', async () => {
     nativePicker.keepLocalCopy.mockResolvedValue([
       { status: 'error', copyError: 'ENOSPC' },
     ]);
@@ -95,7 +95,7 @@ describe('saveDocument', () => {
     android: nativePicker.saveDocument,
   });
 
-  it('saves a copy under the name of the file', async () => {
+  test('saves a copy under the name of the file', async () => {
     nativePicker.writeDocuments.mockResolvedValue([{ error: null }]);
 
     expect(await documents.saveDocument(file)).toBe('saved');
@@ -107,13 +107,13 @@ describe('saveDocument', () => {
     });
   });
 
-  it('reports a cancelled dialog', async () => {
+  test('reports a canceled dialog', async () => {
     openSaveDialog.mockRejectedValue(CANCELLATION);
 
     expect(await documents.saveDocument(file)).toBe('cancelled');
   });
 
-  it('rejects a failed write, which the library resolves', async () => {
+  test('rejects a failed write, which the library resolves', async () => {
     nativePicker.writeDocuments.mockResolvedValue([{ error: 'ENOSPC' }]);
 
     await expect(documents.saveDocument(file)).rejects.toThrow('ENOSPC');

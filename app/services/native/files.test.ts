@@ -28,20 +28,20 @@ describe('path conversion', () => {
   const path = '/Jo’s Mac/100% #1.pdf';
   const uri = 'file:///Jo%E2%80%99s%20Mac/100%25%20%231.pdf';
 
-  it('percent-encodes each segment of a path', () => {
+  test('percent-encodes each segment of a path', () => {
     expect(convertPathToUri(path)).toBe(uri);
   });
 
-  it('decodes a file URI', () => {
+  test('decodes a file URI', () => {
     expect(convertUriToPath(uri)).toBe(path);
   });
 
-  it('rejects a content URI', () => {
+  test('rejects a content URI', () => {
     expect(() => convertUriToPath('content://media/1')).toThrow('file://');
   });
 });
 
-it('creates the parent directory before a write', async () => {
+test('creates the parent directory before a write', async () => {
   await files.write('/cache/exports/a.csv', 'é', 'utf8');
 
   expect(fs.mkdir).toHaveBeenCalledWith('/cache/exports');
@@ -57,7 +57,7 @@ describe.each([
   ['copy', fs.copyFile],
   ['move', fs.moveFile],
 ])('%s', (method, transferFile) => {
-  it('creates the parent directory first', async () => {
+  test('creates the parent directory first', async () => {
     await files[method]('/cache/a.jpg', '/photos/b.jpg');
 
     expect(fs.mkdir).toHaveBeenCalledWith('/photos');
@@ -65,7 +65,7 @@ describe.each([
     expectCallOrder(fs.mkdir, transferFile);
   });
 
-  it('rejects an existing destination, which Android would replace', async () => {
+  test('rejects an existing destination, which Android would replace', async () => {
     fs.exists.mockResolvedValue(true);
 
     await expect(
@@ -78,14 +78,14 @@ describe.each([
 describe('remove', () => {
   const error = { code: Platform.select({ ios: 'ENOENT', android: 'RNFS' }) };
 
-  it('resolves for a missing file', async () => {
+  test('resolves for a missing file', async () => {
     fs.unlink.mockRejectedValue(error);
     fs.exists.mockResolvedValue(false);
 
     await expect(files.remove('/photos/a.jpg')).resolves.toBeUndefined();
   });
 
-  it('rejects when the file is still there', async () => {
+  test('rejects when the file is still there', async () => {
     fs.unlink.mockRejectedValue(error);
     fs.exists.mockResolvedValue(true);
 
@@ -94,7 +94,7 @@ describe('remove', () => {
 });
 
 describe('listFiles', () => {
-  it('omits directories', async () => {
+  test('omits directories', async () => {
     fs.exists.mockResolvedValue(true);
     fs.readDir.mockResolvedValue([
       { name: 'a.jpg', size: 12, isFile: () => true },
@@ -106,7 +106,7 @@ describe('listFiles', () => {
     ]);
   });
 
-  it('treats a missing directory as empty', async () => {
+  test('treats a missing directory as empty', async () => {
     fs.exists.mockResolvedValue(false);
     fs.readDir.mockRejectedValue(new Error('Folder does not exist'));
 
@@ -114,7 +114,7 @@ describe('listFiles', () => {
   });
 });
 
-it('reports the free space of the internal volume', async () => {
+test('reports the free space of the internal volume', async () => {
   fs.getFSInfo.mockResolvedValue({ freeSpace: 5, freeSpaceEx: 900 });
 
   expect(await files.getFreeSpace()).toBe(5);

@@ -16,7 +16,7 @@ beforeEach(() => {
     .mockResolvedValue({ ...RESIZED_IMAGE, uri: 'file:///cache/1.jpg' });
 });
 
-it.each([
+test.each([
   ['jpeg', 'JPEG'],
   ['png', 'PNG'],
 ])(
@@ -38,13 +38,13 @@ it.each([
   },
 );
 
-it('returns the path and dimensions that the library reports', async () => {
+test('returns the path and dimensions that the library reports', async () => {
   expect(await imageResizer.resizeImage('/cache/a.jpg', OPTIONS)).toEqual(
     RESIZED_IMAGE,
   );
 });
 
-it('resizes one image at a time', async () => {
+test('resizes one image at a time', async () => {
   const calls = [];
   createResizedImage.mockImplementation(async () => {
     calls.push('start');
@@ -61,7 +61,7 @@ it('resizes one image at a time', async () => {
   expect(calls).toEqual(['start', 'end', 'start', 'end']);
 });
 
-it('resizes the next image after a failure', async () => {
+test('resizes the next image after a failure', async () => {
   createResizedImage.mockRejectedValueOnce(new Error('Unable to load source'));
 
   const results = await Promise.allSettled([

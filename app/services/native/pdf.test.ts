@@ -25,11 +25,11 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('returns the path of the PDF', async () => {
+test('returns the path of the PDF', async () => {
   expect(await pdf.createPdf(REQUEST)).toBe('/cache/1.pdf');
 });
 
-it('prints white pages of an integer size to the default directory', async () => {
+test('prints white pages of an integer size to the default directory', async () => {
   await pdf.createPdf(REQUEST);
 
   const [options] = generatePDF.mock.lastCall;
@@ -43,7 +43,7 @@ it('prints white pages of an integer size to the default directory', async () =>
   expect(options).not.toHaveProperty('directory');
 });
 
-it('applies the margin as padding on iOS and as a page rule on Android', async () => {
+test('applies the margin as padding on iOS and as a page rule on Android', async () => {
   await pdf.createPdf(REQUEST);
 
   const [{ html, padding }] = generatePDF.mock.lastCall;
@@ -57,26 +57,26 @@ it('applies the margin as padding on iOS and as a page rule on Android', async (
   );
 });
 
-it('rejects when the conversion fails', async () => {
+test('rejects when the conversion fails', async () => {
   generatePDF.mockRejectedValue(new Error('PDF_WRITE_FAILED'));
 
   await expect(pdf.createPdf(REQUEST)).rejects.toThrow('PDF_WRITE_FAILED');
 });
 
-it('rejects when the library resolves without writing the file', async () => {
+test('rejects when the library resolves without writing the file', async () => {
   files.getSize.mockRejectedValue(new Error('ENOENT'));
 
   await expect(pdf.createPdf(REQUEST)).rejects.toThrow('ENOENT');
 });
 
-it('deletes and rejects an empty file', async () => {
+test('deletes and rejects an empty file', async () => {
   files.getSize.mockResolvedValue(0);
 
   await expect(pdf.createPdf(REQUEST)).rejects.toThrow('empty');
   expect(files.remove).toHaveBeenCalledWith('/cache/1.pdf');
 });
 
-it('starts the next conversion only once a stalled one has timed out', async () => {
+test('starts the next conversion only once a stalled one has timed out', async () => {
   generatePDF.mockReturnValueOnce(new Promise(() => {}));
 
   const results = Promise.allSettled([

@@ -9,7 +9,7 @@ jest.mock('react-native-permissions', () =>
 
 afterEach(() => jest.clearAllMocks());
 
-it('requests the camera permission of the platform on every call', async () => {
+test('requests the camera permission of the platform on every call', async () => {
   const expectedPermission = Platform.select({
     ios: 'ios.permission.CAMERA',
     android: 'android.permission.CAMERA',
@@ -24,7 +24,7 @@ it('requests the camera permission of the platform on every call', async () => {
   ]);
 });
 
-it.each([
+test.each([
   ['granted', 'granted'],
   ['denied', 'denied'],
   ['blocked', 'denied'],
@@ -38,7 +38,7 @@ it.each([
   },
 );
 
-it('rejects when Settings cannot open', async () => {
+test('rejects when Settings cannot open', async () => {
   openSettings.mockRejectedValueOnce(new Error('cannot_open_settings'));
 
   await expect(permissions.openSettings()).rejects.toThrow('cannot_open');

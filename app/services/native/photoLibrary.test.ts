@@ -14,7 +14,7 @@ function buildAsset(name) {
 
 afterEach(() => jest.resetAllMocks());
 
-it('asks for compatible photos without the library permission', async () => {
+test('asks for compatible photos without the library permission', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
 
   await photoLibrary.selectPhotos(4);
@@ -27,7 +27,7 @@ it('asks for compatible photos without the library permission', async () => {
   });
 });
 
-it.each([
+test.each([
   ['cancelled', { didCancel: true }],
   ['denied', { errorCode: 'permission' }],
 ])('reports a %s selection', async (status, response) => {
@@ -36,13 +36,13 @@ it.each([
   expect(await photoLibrary.selectPhotos(1)).toEqual({ status });
 });
 
-it('rejects any other error, which the library resolves', async () => {
+test('rejects any other error, which the library resolves', async () => {
   launchImageLibrary.mockResolvedValue({ errorCode: 'others' });
 
   await expect(photoLibrary.selectPhotos(1)).rejects.toThrow('others');
 });
 
-it('keeps the photos that loaded and counts the others', async () => {
+test('keeps the photos that loaded and counts the others', async () => {
   launchImageLibrary.mockResolvedValue({
     assets: [buildAsset('a%20b.jpg'), { uri: 'file:///cache/cloud-only.jpg' }],
   });
@@ -54,7 +54,7 @@ it('keeps the photos that loaded and counts the others', async () => {
   });
 });
 
-it('deletes the photos past maxCount that an older Android picker returns', async () => {
+test('deletes the photos past maxCount that an older Android picker returns', async () => {
   launchImageLibrary.mockResolvedValue({
     assets: [buildAsset('a.jpg'), buildAsset('b.jpg')],
   });
@@ -67,12 +67,12 @@ it('deletes the photos past maxCount that an older Android picker returns', asyn
   ]);
 });
 
-it('rejects a maxCount of 0, which the library reads as unlimited', async () => {
+test('rejects a maxCount of 0, which the library reads as unlimited', async () => {
   await expect(photoLibrary.selectPhotos(0)).rejects.toThrow(RangeError);
   expect(launchImageLibrary).not.toHaveBeenCalled();
 });
 
-it('cancels a second selection while the picker is open', async () => {
+test('cancels a second selection while the picker is open', async () => {
   launchImageLibrary.mockResolvedValue({ assets: [buildAsset('a.jpg')] });
 
   const selections = await Promise.all([

@@ -9,7 +9,7 @@ const FILE = { path: '/cache/exports/Gala.pdf', mimeType: 'application/pdf' };
 
 afterEach(() => jest.resetAllMocks());
 
-it('shares one file URI with its MIME type', async () => {
+test('shares one file URI with its MIME type', async () => {
   await share.shareFile(FILE);
 
   expect(Share.open).toHaveBeenCalledWith(
@@ -20,7 +20,7 @@ it('shares one file URI with its MIME type', async () => {
   );
 });
 
-it('resolves when the user dismisses the sheet', async () => {
+test('resolves when the user dismisses the sheet', async () => {
   Share.open.mockImplementation(async ({ failOnCancel = true }) => {
     if (failOnCancel) {
       throw new Error('User did not share');
@@ -31,13 +31,13 @@ it('resolves when the user dismisses the sheet', async () => {
   await expect(share.shareFile(FILE)).resolves.toBeUndefined();
 });
 
-it('rejects when the sheet cannot open', async () => {
+test('rejects when the sheet cannot open', async () => {
   Share.open.mockRejectedValue(new Error('not_available'));
 
   await expect(share.shareFile(FILE)).rejects.toThrow('not_available');
 });
 
-it('rejects a file outside the cache directory, which Android cannot share', async () => {
+test('rejects a file outside the cache directory, which Android cannot share', async () => {
   await expect(
     share.shareFile({ ...FILE, path: '/documents/Gala.pdf' }),
   ).rejects.toThrow('inside /cache');

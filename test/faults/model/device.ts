@@ -4,7 +4,7 @@ import {
 } from '@test/fakes/createFakeServices';
 
 /** Receives each file or database call before it runs, and may throw. */
-export type OperationListener = (name: string, args: unknown[]) => void;
+type OperationListener = (name: string, args: unknown[]) => void;
 
 const FILE_OPERATIONS = [
   'read',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getPhotoPath } from '@app/services/paths';
 import { FORMAT_VERSION } from '@data/migrations';
@@ -14,6 +14,7 @@ import {
   performAction,
   press,
   pressDialogButton,
+  pressTwice,
   restartApp,
 } from '@test/renderApp';
 
@@ -44,8 +45,7 @@ describe('export', () => {
 
   test('a double tap on Save saves one file and updates Settings', async () => {
     await openSettingsRow('Export backup');
-    const button = screen.getByRole('button', { name: 'Save backup' });
-    await performAction(() => [1, 2].forEach(() => fireEvent.press(button)));
+    await pressTwice('Save backup');
     await press('Done');
 
     expect(services.documents.savedFiles).toMatchObject([
@@ -55,7 +55,7 @@ describe('export', () => {
     expect(listCacheFiles()).toEqual([]);
   });
 
-  test('a cancelled save does not count as a backup', async () => {
+  test('a canceled save does not count as a backup', async () => {
     services.documents.cancelNextSave();
     await openSettingsRow('Export backup');
     await press('Save backup');
@@ -183,7 +183,7 @@ describe('import', () => {
     ).toBeOnTheScreen();
   });
 
-  test('cannot be cancelled while it restores', async () => {
+  test('cannot be canceled while it restores', async () => {
     await chooseBackup();
     services.databases.pause('setMany');
     await press('Restore this backup');
@@ -247,6 +247,12 @@ describe('recovery', () => {
     services.databases.clearFaults();
     await press('Try again');
     expect(screen.getByText('Garden wedding')).toBeOnTheScreen();
+  });
+
+  test('a failed load hides the splash screen', async () => {
+    await launchWithRow('items/arch', '{');
+
+    expect(services.splashScreen.isVisible).toBe(false);
   });
 
   test('data from a newer version asks for an update', async () => {

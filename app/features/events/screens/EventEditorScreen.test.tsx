@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildDeliveredLine,
@@ -10,9 +10,9 @@ import { readStoredEvents, renderEventDetail } from '@test/eventScreens';
 import {
   chooseMenuAction,
   getOpenDialog,
-  performAction,
   press,
   pressDialogButton,
+  pressTwice,
   renderApp,
   restartApp,
   typeText,
@@ -55,11 +55,7 @@ describe('a new event', () => {
 
   test('is created once by a double tap on Save', async () => {
     await typeText('Name', 'Gala');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    await performAction(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressTwice('Save');
 
     expect(await readStoredEvents(services)).toHaveLength(1);
   });

@@ -10,7 +10,7 @@ import {
 } from '@test/builders';
 import {
   advanceTime,
-  performAction,
+  changeAppState,
   press,
   renderApp,
   typeText,
@@ -128,11 +128,7 @@ describe('an event due back today becomes overdue', () => {
     AppState.addEventListener.mockClear();
     const services = await renderApp(lists);
     services.setCurrentTime(nextMidnight);
-    await performAction(() =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-        listener('active'),
-      ),
-    );
+    await changeAppState('active');
 
     expect(screen.getByLabelText('Overdue, 1 event')).toBeVisible();
   });

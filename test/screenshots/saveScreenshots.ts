@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
-import { waitForAnimations, waitForLayout } from '../e2e/support/controls';
+import { waitForAnimations } from '../e2e/support/controls';
 
 export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
@@ -25,5 +25,4 @@ export async function saveScreenshots(
     });
   }
   await page.setViewportSize(REGULAR_VIEWPORT);
-  await waitForLayout(page);
 }

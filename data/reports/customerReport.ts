@@ -7,6 +7,7 @@ import {
 } from '../events/counts';
 import { getLineName, getLineValue } from '../events/lineDetails';
 import type { EventLine, RentalEvent } from '../schema';
+import { joinSentences } from '../text';
 import {
   listConditionColumns,
   listConditionMetrics,
@@ -101,7 +102,7 @@ function describeTotal(
       `${formatter.formatCount(uncountedQty, 'unit is', 'units are')} not counted yet.`,
     'This report is a record, not an invoice.',
   ];
-  return sentences.filter(Boolean).join(' ');
+  return joinSentences(sentences);
 }
 
 function buildContent(input: ReportInput): ReportContent {

@@ -6,6 +6,7 @@ import {
 } from '../events/counts';
 import { getLineName } from '../events/lineDetails';
 import type { EventLine } from '../schema';
+import { joinDetails } from '../text';
 import {
   listConditionColumns,
   listConditionMetrics,
@@ -45,7 +46,7 @@ function buildRow(line: EventLine, input: ReportInput): Block {
   return buildItemRow(
     {
       name: getLineName(event, line, itemsById),
-      remark: remarks.filter(Boolean).join(' · '),
+      remark: joinDetails(remarks),
       cells: html`<td>${formatter.formatNumber(getPlannedQty(line))}</td>
         <td>${formatter.formatNumber(line.loadedQty)}</td>
         ${renderConditionCells(line, RETURN_CONDITIONS, formatter)}`,

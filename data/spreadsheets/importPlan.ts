@@ -8,6 +8,7 @@ import type { RecordChanges } from '../records';
 import type { RuleContext, ValidationIssue } from '../rule';
 import type { Category, Item } from '../schema';
 import { getNameKey } from '../search';
+import { joinSentences } from '../text';
 import { normalizeLineEndings, removeLineBreaks } from './cells';
 import { type Field, FIELDS } from './fields';
 import {
@@ -115,13 +116,11 @@ function describeIssue(
   { item, rowNumbers }: PlannedItem,
   { formatNumber }: Formatter,
 ): string {
-  return [
+  return joinSentences([
     rowNumbers.length > 1 && 'Rows with this name are combined.',
     field === 'totalQty' && `Quantity is ${formatNumber(item.totalQty)}.`,
     message,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }
 
 /**

@@ -3,6 +3,7 @@ import type { Item } from '@data/schema';
 import { type Field, FIELD_LABELS } from '@data/spreadsheets/fields';
 import type { ImportPlan, PlannedItem } from '@data/spreadsheets/importPlan';
 import type { RejectedRow } from '@data/spreadsheets/itemRows';
+import { joinDetails } from '@data/text';
 
 export type Outcome = PlannedItem['status'] | 'rejected';
 export type RowsByOutcome = Record<Outcome, (PlannedItem | RejectedRow)[]>;
@@ -109,12 +110,10 @@ export function describeItem(
       })
       .join('\n');
   }
-  return [
+  return joinDetails([
     categoryName,
     item.replacementValue !== undefined &&
       `${formatter.formatMoney(item.replacementValue)} each`,
     item.storageLocation,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

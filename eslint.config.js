@@ -94,7 +94,7 @@ module.exports = defineConfig([
         {
           groups: [
             ['^\\u0000'],
-            ['^node:', '^react$', '^react-native$', '^@?\\w'],
+            ['^node:', '^react\\u0000?$', '^react-native\\u0000?$', '^@?\\w'],
             ['^@(app|data|test)/'],
             ['^\\.'],
           ],

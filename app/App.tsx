@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Platform, StatusBar } from 'react-native';
+import { Platform, StatusBar, useColorScheme } from 'react-native';
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,33 +13,39 @@ import { ToastProvider } from './components/ToastProvider';
 import { createAppStore } from './redux/createAppStore';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
-import { usePalette, useThemeName } from './theme/usePalette';
+import { PALETTES } from './theme/tokens';
+import { ThemeContext } from './theme/usePalette';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createAppStore(services));
-  const palette = usePalette();
-  const isDark = useThemeName() === 'dark';
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   return (
     <GestureHandlerRootView
-      style={{ flex: 1, backgroundColor: palette.background }}
+      style={{ flex: 1, backgroundColor: PALETTES[themeName].background }}
     >
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <ServicesContext value={services}>
-        <StoreProvider store={store}>
-          <SafeAreaProvider>
-            <KeyboardProvider preload={false}>
-              <ActionSheetProvider useNativeDriver={Platform.OS === 'android'}>
-                <ToastProvider>
-                  <ErrorBoundary FallbackComponent={ErrorFallback}>
-                    <AppContent />
-                  </ErrorBoundary>
-                </ToastProvider>
-              </ActionSheetProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </StoreProvider>
-      </ServicesContext>
+      <StatusBar
+        barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <ThemeContext value={themeName}>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <SafeAreaProvider>
+              <KeyboardProvider preload={false}>
+                <ActionSheetProvider
+                  useNativeDriver={Platform.OS === 'android'}
+                >
+                  <ToastProvider>
+                    <ErrorBoundary FallbackComponent={ErrorFallback}>
+                      <AppContent />
+                    </ErrorBoundary>
+                  </ToastProvider>
+                </ActionSheetProvider>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </ThemeContext>
     </GestureHandlerRootView>
   );
 }

@@ -3,8 +3,10 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RecoveryScreen } from './features/recovery/screens/RecoveryScreen';
 import { useDeviceSync } from './hooks/useDeviceSync';
+import { FormatterContext } from './hooks/useFormatter';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useAppDispatch, useAppSelector } from './redux/hooks';
+import { selectFormatter } from './redux/selectors';
 import { selectLoadStatus } from './redux/storageSlice';
 import { loadRecords } from './redux/thunks';
 import { useServices } from './services/ServicesContext';
@@ -16,6 +18,7 @@ export function AppContent(): ReactElement {
   const services = useServices();
   const palette = usePalette();
   const loadStatus = useAppSelector(selectLoadStatus);
+  const formatter = useAppSelector(selectFormatter);
   useDeviceSync();
 
   useEffect(() => {
@@ -31,5 +34,9 @@ export function AppContent(): ReactElement {
       />
     );
   }
-  return loadStatus === 'ready' ? <RootNavigator /> : <RecoveryScreen />;
+  return (
+    <FormatterContext value={formatter}>
+      {loadStatus === 'ready' ? <RootNavigator /> : <RecoveryScreen />}
+    </FormatterContext>
+  );
 }

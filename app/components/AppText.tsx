@@ -1,5 +1,5 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   type ColorName,

@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { getTint, RADII, SIZES, SPACING, type Tone } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';

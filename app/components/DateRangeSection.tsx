@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useServices } from '@app/services/ServicesContext';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
 
 import { SPACING, type Tone } from '@app/theme/tokens';
 

@@ -1,8 +1,8 @@
+import type { ReactElement } from 'react';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
 
 import type { ColorName } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';

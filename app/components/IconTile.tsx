@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getTint, type Tone } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';

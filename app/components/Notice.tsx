@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import { getTint, RADII, SIZES, SPACING, type Tone } from '@app/theme/tokens';

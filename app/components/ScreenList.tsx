@@ -1,10 +1,10 @@
+import type { ReactElement, Ref } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '@app/hooks/useBottomInset';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '@app/hooks/useBottomInset';

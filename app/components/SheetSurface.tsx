@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
 
 import { RADII } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';

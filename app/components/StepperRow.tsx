@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowLayout } from '@app/hooks/useIsNarrowLayout';
 import { SIZES, SPACING } from '@app/theme/tokens';

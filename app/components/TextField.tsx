@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
 import {
   StyleSheet,
   type TextInputProps,
   useWindowDimensions,
   View,
 } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { SPACING, TYPOGRAPHY } from '@app/theme/tokens';
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   Platform,
   Pressable,
@@ -6,7 +7,6 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import type { ReactElement } from 'react';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
 
 import { BackupExportScreen } from '@app/features/backup/screens/BackupExportScreen';
 import { BackupImportScreen } from '@app/features/backup/screens/BackupImportScreen';

@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@app/components/Icon';

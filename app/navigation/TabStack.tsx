@@ -1,5 +1,5 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AvailabilityScreen } from '@app/features/availability/screens/AvailabilityScreen';
 import { CategoriesScreen } from '@app/features/categories/screens/CategoriesScreen';

@@ -3,6 +3,7 @@ import type { Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
 import { FONTS, PALETTES, TYPOGRAPHY } from '@app/theme/tokens';
+import type { ThemeName } from '@app/theme/usePalette';
 
 // Each weight is its own font family, so `fontWeight` stays normal.
 const NAVIGATION_FONTS: Theme['fonts'] = {
@@ -12,7 +13,7 @@ const NAVIGATION_FONTS: Theme['fonts'] = {
   heavy: { fontFamily: FONTS.bold, fontWeight: 'normal' },
 };
 
-export function createNavigationTheme(themeName: 'light' | 'dark'): Theme {
+export function createNavigationTheme(themeName: ThemeName): Theme {
   const palette = PALETTES[themeName];
   return {
     dark: themeName === 'dark',

@@ -58,7 +58,7 @@ export type PhotoSelection =
       /** Selected photos that the system could not provide. */
       failedCount: number;
     }
-  | { status: 'cancelled' }
+  | { status: 'canceled' }
   | { status: 'denied' };
 
 export interface PhotoLibraryService {
@@ -126,7 +126,7 @@ export interface DocumentService {
     kind: 'backup' | 'spreadsheet',
   ): Promise<SelectedDocument | undefined>;
   /** Opens the system's save dialog. */
-  saveDocument(file: SharedFile): Promise<'saved' | 'cancelled'>;
+  saveDocument(file: SharedFile): Promise<'saved' | 'canceled'>;
 }
 
 export interface ArchiveEntry {

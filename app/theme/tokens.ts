@@ -46,7 +46,7 @@ const DARK_COLORS: Palette = {
 
 export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
-/** A colour that carries meaning and has a tinted background. */
+/** A color that carries meaning and has a tinted background. */
 export type Tone =
   | 'accent'
   | 'success'
@@ -58,7 +58,7 @@ export type Tone =
 
 const TINT_OPACITY = 0.12;
 
-/** Returns `tone` at 12% over `surface`, as an opaque hex colour. */
+/** Returns `tone` at 12% over `surface`, as an opaque hex color. */
 export function getTint(palette: Palette, tone: Tone): string {
   const channels = [1, 3, 5].map(offset => {
     const readChannel = (color: string): number =>

@@ -1,18 +1,14 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { type Palette, PALETTES } from './tokens';
 
-type ThemeName = keyof typeof PALETTES;
+export type ThemeName = keyof typeof PALETTES;
 
-/** Overrides the system theme for a subtree. */
-export const ThemeOverrideContext = createContext<ThemeName | undefined>(
-  undefined,
-);
+/** `App` provides the system's theme. The camera and viewer override it. */
+export const ThemeContext = createContext<ThemeName>('light');
 
 export function useThemeName(): ThemeName {
-  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return use(ThemeOverrideContext) ?? systemThemeName;
+  return use(ThemeContext);
 }
 
 export function usePalette(): Palette {

@@ -8,7 +8,7 @@ import { buildDamagedLines, buildHtml, buildText } from '@test/reports';
 
 import { getReportPhotos } from './report';
 
-it('totals 2 damaged at 45.10 and 3 missing at 0.10 as 90.50', () => {
+test('totals 2 damaged at 45.10 and 3 missing at 0.10 as 90.50', () => {
   const lines = [
     buildDeliveredLine(buildItem({ replacementValue: 45.1 }), {
       qty: 2,
@@ -25,7 +25,7 @@ it('totals 2 damaged at 45.10 and 3 missing at 0.10 as 90.50', () => {
   );
 });
 
-it('puts no value on dirty units', () => {
+test('puts no value on dirty units', () => {
   const lines = [
     buildDeliveredLine(buildItem({ replacementValue: 9 }), { dirtyQty: 1 }),
   ];
@@ -33,7 +33,7 @@ it('puts no value on dirty units', () => {
   expect(buildText('customerReport', { lines })).toContain('Total 1 – – $0.00');
 });
 
-it('uses the value as of close', () => {
+test('uses the value as of close', () => {
   const item = buildItem({ replacementValue: 10 });
 
   expect(
@@ -43,14 +43,14 @@ it('uses the value as of close', () => {
   ).toContain('Total – 1 – $10.00');
 });
 
-it('says when a value is not set', () => {
+test('says when a value is not set', () => {
   const text = buildText('customerReport', { lines: buildDamagedLines(1) });
 
   expect(text).toContain('Value not set');
   expect(text).toContain('The total leaves out 1 item with no value set.');
 });
 
-it('says how many units are not counted yet', () => {
+test('says how many units are not counted yet', () => {
   const lines = [buildDeliveredLine(buildItem(), { qty: 3, damagedQty: 1 })];
 
   expect(buildText('customerReport', { status: 'returning', lines })).toContain(
@@ -58,7 +58,7 @@ it('says how many units are not counted yet', () => {
   );
 });
 
-it('omits private notes and lines that came back good', () => {
+test('omits private notes and lines that came back good', () => {
   const item = buildItem({ notes: 'Private' });
   const lines = [
     ...buildDamagedLines(1, item),
@@ -74,7 +74,7 @@ it('omits private notes and lines that came back good', () => {
   ).not.toMatch(/Private|<img/);
 });
 
-it('lowers the image size when there are many photos', () => {
+test('lowers the image size when there are many photos', () => {
   const photos = Array.from({ length: 10 }, () => buildPhoto());
   const getMaxEdge = (lineCount: number) => {
     const lines = buildDamagedLines(lineCount).map(line => ({
@@ -90,7 +90,7 @@ it('lowers the image size when there are many photos', () => {
   expect([getMaxEdge(10), getMaxEdge(40)]).toEqual([800, 400]);
 });
 
-it('names the event and the item on a page that continues its photos', () => {
+test('names the event and the item on a page that continues its photos', () => {
   const photos = Array.from({ length: 10 }, () => buildPhoto());
   const lines = [buildDeliveredLine(buildItem(), { damagedQty: 1, photos })];
 

@@ -8,7 +8,7 @@ import { buildHtml, buildText, extractText, IMAGE } from '@test/reports';
 
 const item = buildItem();
 
-it('lists each line’s counts and their totals', () => {
+test('lists each line’s counts and their totals', () => {
   const lines = [
     buildDeliveredLine(item, { qty: 5, goodQty: 4, damagedQty: 1 }),
     buildDeliveredLine(item, { qty: 1200, dirtyQty: 1200 }),
@@ -19,19 +19,19 @@ it('lists each line’s counts and their totals', () => {
   );
 });
 
-it('shows the planned and sent quantities of a short delivery', () => {
+test('shows the planned and sent quantities of a short delivery', () => {
   const lines = [buildDeliveredLine(item, { qty: 90, plannedQty: 100 })];
 
   expect(buildText('record', { lines })).toContain('100 planned, 90 sent');
 });
 
-it('marks a line with qty 0 as not sent', () => {
+test('marks a line with qty 0 as not sent', () => {
   const lines = [buildLine(item, { qty: 0, plannedQty: 2 })];
 
   expect(buildText('record', { lines })).toContain('White arch Not sent');
 });
 
-it('includes the notes and captioned photos', () => {
+test('includes the notes and captioned photos', () => {
   const photos = [buildPhoto({ caption: 'Left leg' })];
   const lines = [buildDeliveredLine(item, { returnNote: 'Bent', photos })];
 
@@ -41,7 +41,7 @@ it('includes the notes and captioned photos', () => {
   expect(markup).toContain(IMAGE.dataUri);
 });
 
-it('shows a placeholder for a photo without an image', () => {
+test('shows a placeholder for a photo without an image', () => {
   const lines = [buildDeliveredLine(item, { photos: [buildPhoto()] })];
 
   expect(
@@ -49,6 +49,6 @@ it('shows a placeholder for a photo without an image', () => {
   ).toContain('Photo unavailable');
 });
 
-it('says when the event has no lines', () => {
+test('says when the event has no lines', () => {
   expect(buildText('record', {})).toContain('No items to list.');
 });

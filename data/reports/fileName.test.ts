@@ -3,7 +3,7 @@ import { buildEvent } from '@test/builders';
 import { getReportFileName } from './fileName';
 
 describe('getReportFileName', () => {
-  it.each([
+  test.each([
     ['Garden wedding', 'Garden-wedding-Packing-list-2027-06-10.pdf'],
     ['Zoë’s café party', 'Zoes-cafe-party-Packing-list-2027-06-10.pdf'],
     ['../../a/b: "c" 100%', 'a-b-c-100-Packing-list-2027-06-10.pdf'],

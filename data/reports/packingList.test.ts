@@ -6,7 +6,7 @@ import {
   countMatches,
 } from '@test/reports';
 
-it('groups lines by storage location', () => {
+test('groups lines by storage location', () => {
   const items = [
     buildItem({ name: 'Sign' }),
     buildItem({ name: 'Chair', storageLocation: 'Garage' }),
@@ -18,7 +18,7 @@ it('groups lines by storage location', () => {
   );
 });
 
-it('repeats a location that continues on the next page', () => {
+test('repeats a location that continues on the next page', () => {
   const item = buildItem({ storageLocation: 'Garage' });
 
   expect(
@@ -26,14 +26,14 @@ it('repeats a location that continues on the next page', () => {
   ).toContain('Garage (continued)');
 });
 
-it('checks off only the fully loaded lines', () => {
+test('checks off only the fully loaded lines', () => {
   const item = buildItem();
   const lines = [2, 1].map(loadedQty => buildLine(item, { qty: 2, loadedQty }));
 
   expect(countMatches(buildHtml('packingList', { lines }), /✓/g)).toBe(1);
 });
 
-it('embeds only the cover photo of an item', () => {
+test('embeds only the cover photo of an item', () => {
   const item = buildItem({ photos: [buildPhoto(), buildPhoto()] });
 
   expect(
@@ -44,7 +44,7 @@ it('embeds only the cover photo of an item', () => {
   ).toBe(1);
 });
 
-it('fits 10 lines in 5 locations and a note on one page', () => {
+test('fits 10 lines in 5 locations and a note on one page', () => {
   const items = Array.from({ length: 10 }, (_, index) =>
     buildItem({ storageLocation: `Shelf ${index % 5}` }),
   );
@@ -58,7 +58,7 @@ it('fits 10 lines in 5 locations and a note on one page', () => {
   );
 });
 
-it('puts the event notes above the items', () => {
+test('puts the event notes above the items', () => {
   expect(
     buildText('packingList', {
       notes: 'East gate',
@@ -67,7 +67,7 @@ it('puts the event notes above the items', () => {
   ).toMatch(/East gate.*White arch/);
 });
 
-it('draws a placeholder for an item without a photo', () => {
+test('draws a placeholder for an item without a photo', () => {
   expect(buildHtml('packingList', { lines: buildDamagedLines(1) })).toContain(
     '<svg',
   );

@@ -1,7 +1,7 @@
 import { getPageFormat } from './pageFormat';
 
 describe('getPageFormat', () => {
-  it.each(['US', 'CA', undefined])(
+  test.each(['US', 'CA', undefined])(
     'is Letter for regionCode %s',
     regionCode => {
       expect(getPageFormat(regionCode)).toMatchObject({
@@ -11,7 +11,7 @@ describe('getPageFormat', () => {
     },
   );
 
-  it.each(['GB', 'DE', 'AU'])('is A4 for regionCode %s', regionCode => {
+  test.each(['GB', 'DE', 'AU'])('is A4 for regionCode %s', regionCode => {
     expect(getPageFormat(regionCode)).toMatchObject({
       pageWidth: 595,
       pageHeight: 842,

@@ -11,7 +11,7 @@ import type { ReportKind } from './reportKind';
 const REPORT_KINDS: ReportKind[] = ['record', 'packingList', 'customerReport'];
 
 describe.each(REPORT_KINDS)('the %s report', kind => {
-  it('names the business, the event and the time of generation', () => {
+  test('names the business, the event and the time of generation', () => {
     const text = buildText(kind, { customerName: 'Ana', venue: 'Town hall' });
 
     expect(text).toContain('Petal Co');
@@ -21,7 +21,7 @@ describe.each(REPORT_KINDS)('the %s report', kind => {
     expect(text).toContain('Generated Jun');
   });
 
-  it('escapes every text field', () => {
+  test('escapes every text field', () => {
     const text = '"><script>';
     const photos = [buildPhoto({ caption: text })];
     const item = buildItem({ name: text, storageLocation: text, photos });
@@ -46,7 +46,7 @@ describe.each(REPORT_KINDS)('the %s report', kind => {
     expect(markup).not.toContain('<script');
   });
 
-  it('splits 300 lines into pages that each have the table header', () => {
+  test('splits 300 lines into pages that each have the table header', () => {
     const markup = buildHtml(kind, { lines: buildDamagedLines(300) });
 
     const pageCount = countMatches(markup, /class="new-page"/g) + 1;
@@ -55,7 +55,7 @@ describe.each(REPORT_KINDS)('the %s report', kind => {
     expect(countMatches(markup, /White arch/g)).toBe(300);
   });
 
-  it('puts fewer rows on a page when names wrap', () => {
+  test('puts fewer rows on a page when names wrap', () => {
     const countPages = (name: string) =>
       countMatches(
         buildHtml(kind, { lines: buildDamagedLines(100, buildItem({ name })) }),
@@ -65,13 +65,13 @@ describe.each(REPORT_KINDS)('the %s report', kind => {
     expect(countPages('W'.repeat(80))).toBeGreaterThan(countPages('Arch'));
   });
 
-  it('keeps a closed event’s line after its item is deleted', () => {
+  test('keeps a closed event’s line after its item is deleted', () => {
     expect(buildText(kind, { lines: buildDamagedLines(1) })).toContain(
       'White arch',
     );
   });
 
-  it('shows an open event’s items under their current name', () => {
+  test('shows an open event’s items under their current name', () => {
     const item = buildItem();
     const event = {
       status: 'returning' as const,

@@ -5,7 +5,7 @@ import { planFileImport } from '@test/fixtures/spreadsheets/helpers';
 
 import { createInventoryCsv } from './exportCsv';
 
-it('writes a byte order mark, a header and a row for each item in use', () => {
+test('writes a byte order mark, a header and a row for each item in use', () => {
   const items = [
     buildItem({
       id: 'a',
@@ -23,13 +23,13 @@ it('writes a byte order mark, a header and a row for each item in use', () => {
   );
 });
 
-it('writes a template without the id column when there are no items', () => {
+test('writes a template without the id column when there are no items', () => {
   expect(createInventoryCsv(buildRecords())).toBe(
     '\ufeffName,Category,Quantity,Replacement value,Tags,Location,Notes\r\n',
   );
 });
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])(
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])(
   'keeps %j from being evaluated',
   notes => {
     expect(
@@ -38,7 +38,7 @@ it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])(
   },
 );
 
-it('writes a file whose import leaves every item unchanged', async () => {
+test('writes a file whose import leaves every item unchanged', async () => {
   const text = fc
     .string({
       unit: fc.constantFrom(

@@ -8,7 +8,7 @@ async function importRows(...lines: string[]) {
   return { paths, rejectedRows };
 }
 
-it.each([
+test.each([
   ['a colon', 'Big:', 'Small:', ['Big/Arch', 'Small/Vase']],
   ['capitals', 'BIG', 'SMALL', ['BIG/Arch', 'SMALL/Vase']],
   ['an empty row', 'Big', '\nSmall', ['Big/Arch', 'Small/Vase']],
@@ -28,7 +28,7 @@ it.each([
   },
 );
 
-it('reads a heading in the category column', async () => {
+test('reads a heading in the category column', async () => {
   const { paths } = await importRows(
     'Category,Name,Qty',
     'Big',
@@ -40,7 +40,7 @@ it('reads a heading in the category column', async () => {
   expect(paths).toEqual(['Big/Arch', 'Small/Vase']);
 });
 
-it('prefers a row’s own category to its heading', async () => {
+test('prefers a row’s own category to its heading', async () => {
   const { paths } = await importRows(
     'Name,Category',
     'Big:',
@@ -52,7 +52,7 @@ it('prefers a row’s own category to its heading', async () => {
   expect(paths).toEqual(['Metal/Arch', 'Glass/Vase']);
 });
 
-it('keeps unmarked rows with only a name as items', async () => {
+test('keeps unmarked rows with only a name as items', async () => {
   const { paths } = await importRows(
     'Name,Qty',
     'Easel',
@@ -64,19 +64,19 @@ it('keeps unmarked rows with only a name as items', async () => {
   expect(paths).toHaveLength(4);
 });
 
-it('keeps a first name in capitals as an item when no other heading follows', async () => {
+test('keeps a first name in capitals as an item when no other heading follows', async () => {
   const { paths } = await importRows('Name,Qty', 'LOVE', 'Arch,2');
 
   expect(paths).toContain('Other/LOVE');
 });
 
-it('keeps a name in capitals as an item when the table starts with an item', async () => {
+test('keeps a name in capitals as an item when the table starts with an item', async () => {
   const { paths } = await importRows('Name,Qty', 'Arch,2', 'LOVE', 'Vase,9');
 
   expect(paths).toContain('Other/LOVE');
 });
 
-it('rejects an unmarked row with only a name in a table with headings', async () => {
+test('rejects an unmarked row with only a name in a table with headings', async () => {
   const { rejectedRows } = await importRows(
     'Name,Qty',
     'Big:',

@@ -32,7 +32,7 @@ const arch = buildItem({
 const records = buildRecords({ items: [arch] });
 
 describe('new items', () => {
-  it('have quantity 1 and the category Other when those cells are blank', async () => {
+  test('have quantity 1 and the category Other when those cells are blank', async () => {
     const { plannedItems } = await planFileImport('Name,Category,Qty\nEasel,,');
 
     expect(plannedItems).toMatchObject([
@@ -40,7 +40,7 @@ describe('new items', () => {
     ]);
   });
 
-  it('create each missing category once, ignoring case', async () => {
+  test('create each missing category once, ignoring case', async () => {
     const { newCategories } = await planFileImport(
       'Name,Category\nA,Lights\nB,LIGHTS\nC,signs',
     );
@@ -48,7 +48,7 @@ describe('new items', () => {
     expect(newCategories).toMatchObject([{ name: 'Lights', sort: 8 }]);
   });
 
-  it('create no category when their row is rejected', async () => {
+  test('create no category when their row is rejected', async () => {
     const { newCategories } = await planFileImport(
       'Name,Category,Qty\nA,Lights,0',
     );
@@ -56,7 +56,7 @@ describe('new items', () => {
     expect(newCategories).toEqual([]);
   });
 
-  it('fill an inventory up to its limit', async () => {
+  test('fill an inventory up to its limit', async () => {
     const { plannedItems } = await planFileImport(
       createItemCsv(LIMITS.itemCount),
     );
@@ -64,7 +64,7 @@ describe('new items', () => {
     expect(plannedItems).toHaveLength(LIMITS.itemCount);
   });
 
-  it('are all refused when they pass the item limit', async () => {
+  test('are all refused when they pass the item limit', async () => {
     await expect(
       planFileImport(createItemCsv(LIMITS.itemCount), records),
     ).rejects.toThrow('limit of 20,000 items');
@@ -72,7 +72,7 @@ describe('new items', () => {
 });
 
 describe('rows that repeat a name', () => {
-  it('become one item with their quantities added', async () => {
+  test('become one item with their quantities added', async () => {
     const { plannedItems } = await planFileImport(
       'Name,Qty,Value,Tags,Notes\nVase,2,,glass,Tall\nvase,3,8,clear,Short\nVASE,,9,,',
     );
@@ -91,7 +91,7 @@ describe('rows that repeat a name', () => {
     ]);
   });
 
-  it('are all rejected when their sum passes the quantity limit', async () => {
+  test('are all rejected when their sum passes the quantity limit', async () => {
     const { rejectedRows } = await planFileImport(
       'Name,Qty\nVase,60000\nVase,60000',
     );
@@ -99,7 +99,7 @@ describe('rows that repeat a name', () => {
     expect(rejectedRows.map(row => row.rowNumber)).toEqual([2, 3]);
   });
 
-  it('stay separate items when they carry different ids', async () => {
+  test('stay separate items when they carry different ids', async () => {
     const { plannedItems } = await planFileImport(
       'Name,Bunting ID\nVase,a\nVase,b',
     );
@@ -109,7 +109,7 @@ describe('rows that repeat a name', () => {
 });
 
 describe('rows that match an item', () => {
-  it('update it only from cells that hold a value', async () => {
+  test('update it only from cells that hold a value', async () => {
     const { plannedItems } = await planFileImport(
       'Name,Category,Qty,Value,Tags,Notes\nwhite  ARCH,,,350,,',
       records,
@@ -122,7 +122,7 @@ describe('rows that match an item', () => {
     });
   });
 
-  it('write nothing when no value differs', async () => {
+  test('write nothing when no value differs', async () => {
     const plan = await planFileImport('Name,Qty\nWhite arch,4', records);
 
     expect(applyChanges(records, getPlanChanges(plan)).items).toBe(
@@ -130,7 +130,7 @@ describe('rows that match an item', () => {
     );
   });
 
-  it('rename it when they carry its id', async () => {
+  test('rename it when they carry its id', async () => {
     const { plannedItems } = await planFileImport(
       `Name,Bunting ID\nIvory arch,${arch.id}`,
       records,
@@ -141,7 +141,7 @@ describe('rows that match an item', () => {
     ]);
   });
 
-  it('are rejected when they repeat its id', async () => {
+  test('are rejected when they repeat its id', async () => {
     const { rejectedRows } = await planFileImport(
       `Name,Bunting ID\nWhite arch,${arch.id}\nGold arch,${arch.id}`,
       records,
@@ -155,7 +155,7 @@ describe('rows that match an item', () => {
     ]);
   });
 
-  it('cannot lower its quantity below what an event needs', async () => {
+  test('cannot lower its quantity below what an event needs', async () => {
     const events = [buildEvent({ lines: [buildLine(arch, { qty: 3 })] })];
 
     const { rejectedRows } = await planFileImport(
@@ -168,7 +168,7 @@ describe('rows that match an item', () => {
     );
   });
 
-  it('are rejected when several items have the name', async () => {
+  test('are rejected when several items have the name', async () => {
     const { rejectedRows } = await planFileImport(
       'Name\nWhite arch',
       buildRecords({ items: [arch, buildItem()] }),
@@ -179,7 +179,7 @@ describe('rows that match an item', () => {
     );
   });
 
-  it('prefer an item in use to an archived one', async () => {
+  test('prefer an item in use to an archived one', async () => {
     const items = [buildItem({ archived: true }), arch];
 
     const { plannedItems } = await planFileImport(
@@ -191,7 +191,7 @@ describe('rows that match an item', () => {
   });
 });
 
-it('plans only valid records, and uses no row twice, for any cells and mapping', () => {
+test('plans only valid records, and uses no row twice, for any cells and mapping', () => {
   const cell = fc.oneof(
     fc.constantFrom(
       '',

@@ -7,7 +7,7 @@ async function importRows(...lines: string[]) {
 }
 
 describe('numbers', () => {
-  it.each(['12', '12.0', '12,00', '12 pcs', 'x12', '12 Stück', '12 vases'])(
+  test.each(['12', '12.0', '12,00', '12 pcs', 'x12', '12 Stück', '12 vases'])(
     'reads the quantity %j as 12',
     async text => {
       const { items } = await importRows('Name;Qty', `Vase;${text}`);
@@ -16,7 +16,7 @@ describe('numbers', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['many', 'Quantity is “many”. Enter a whole number.'],
     ['2 dozen', 'Quantity is “2 dozen”. Enter a whole number.'],
     ['2.5', 'Quantity is “2.5”. Enter a whole number.'],
@@ -33,7 +33,7 @@ describe('numbers', () => {
     expect(rejectedRows).toEqual([{ rowNumber: 2, name: 'Vase', message }]);
   });
 
-  it('reads amounts of different styles in one column', async () => {
+  test('reads amounts of different styles in one column', async () => {
     const { items } = await importRows(
       'Name,Value',
       'A,"1,200"',
@@ -52,7 +52,7 @@ describe('numbers', () => {
     ]);
   });
 
-  it('does not guess a comma before three digits in a decimal-comma file', async () => {
+  test('does not guess a comma before three digits in a decimal-comma file', async () => {
     const { rejectedRows } = await importRows(
       'Name;Qty;Value',
       'A;1;12,50',
@@ -64,7 +64,7 @@ describe('numbers', () => {
     expect(rejectedRows.map(row => row.name)).toEqual(['B', 'C']);
   });
 
-  it('rejects a row that an unquoted comma has shifted', async () => {
+  test('rejects a row that an unquoted comma has shifted', async () => {
     const { rejectedRows } = await importRows('Name,Value', 'Arch,1,200');
 
     expect(rejectedRows[0].message).toContain('more cells than the header');
@@ -72,7 +72,7 @@ describe('numbers', () => {
 });
 
 describe('text', () => {
-  it('splits tags and drops repeats', async () => {
+  test('splits tags and drops repeats', async () => {
     const { items } = await importRows(
       'Name,Tags',
       'Arch,"gold; metal, Gold|tall"',
@@ -81,13 +81,13 @@ describe('text', () => {
     expect(items[0].tags).toEqual(['gold', 'metal', 'tall']);
   });
 
-  it('rejects a name over 80 characters instead of cutting it', async () => {
+  test('rejects a name over 80 characters instead of cutting it', async () => {
     const { rejectedRows } = await importRows('Name', 'x'.repeat(81));
 
     expect(rejectedRows[0].message).toContain('Use 80 characters or fewer.');
   });
 
-  it('counts titles and empty rows in the number of a rejected row', async () => {
+  test('counts titles and empty rows in the number of a rejected row', async () => {
     const { rejectedRows } = await importRows(
       'Stock',
       '',
@@ -103,7 +103,7 @@ describe('text', () => {
 });
 
 describe('rows that are not items', () => {
-  it.each([
+  test.each([
     'TOTAL:,,2',
     'Grand total,,2',
     'Total général,,2',
@@ -119,13 +119,13 @@ describe('rows that are not items', () => {
     expect(result).toMatchObject({ names: ['Arch'], rejectedRows: [] });
   });
 
-  it('keeps an item whose name only starts with Total', async () => {
+  test('keeps an item whose name only starts with Total', async () => {
     const { names } = await importRows('Name,Qty', 'Total Eclipse backdrop,1');
 
     expect(names).toEqual(['Total Eclipse backdrop']);
   });
 
-  it('lists a note below the table instead of importing it', async () => {
+  test('lists a note below the table instead of importing it', async () => {
     const result = await importRows(
       'Name,Qty',
       'Arch,2',
@@ -139,7 +139,7 @@ describe('rows that are not items', () => {
     });
   });
 
-  it('lists the short lines that continue a note', async () => {
+  test('lists the short lines that continue a note', async () => {
     const { names } = await importRows(
       'Name,Qty',
       'Arch,2',
@@ -151,7 +151,7 @@ describe('rows that are not items', () => {
     expect(names).toEqual(['Arch']);
   });
 
-  it('lists a note between the table and its total', async () => {
+  test('lists a note between the table and its total', async () => {
     const { names } = await importRows(
       'Name,Qty',
       'Arch,2',
@@ -163,7 +163,7 @@ describe('rows that are not items', () => {
     expect(names).toEqual(['Arch']);
   });
 
-  it('skips the title above a repeated header', async () => {
+  test('skips the title above a repeated header', async () => {
     const { names } = await importRows(
       'Name,Qty',
       'Arch,2',
@@ -176,13 +176,13 @@ describe('rows that are not items', () => {
     expect(names).toEqual(['Arch', 'Vase']);
   });
 
-  it('refuses a second table whose columns have moved', async () => {
+  test('refuses a second table whose columns have moved', async () => {
     await expect(
       importRows('Name,Qty,Cost', 'Arch,2,300', 'Name,Cost,Qty', 'Vase,4,90'),
     ).rejects.toThrow('Row 3 starts a list with different columns');
   });
 
-  it('keeps a last item that has only a name', async () => {
+  test('keeps a last item that has only a name', async () => {
     const { names } = await importRows('Name,Qty', 'Arch,2', '', 'Oak easel');
 
     expect(names).toEqual(['Arch', 'Oak easel']);

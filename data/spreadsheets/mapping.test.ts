@@ -6,7 +6,7 @@ function detectColumns(...rows: Row[]) {
 }
 
 describe('detectMapping', () => {
-  it.each([
+  test.each([
     [' ITEM NAME ', 'name'],
     ['HB.name', 'name'],
     ['assetTypes_name', 'name'],
@@ -27,7 +27,7 @@ describe('detectMapping', () => {
     ).toEqual({ [field]: 0, notes: 1, id: 2 });
   });
 
-  it.each([
+  test.each([
     'Supplier name',
     'Min quantity',
     'Total value',
@@ -40,14 +40,14 @@ describe('detectMapping', () => {
     expect(detectColumns([header, 'Item'], ['1', 'Arch'])).toEqual({ name: 1 });
   });
 
-  it('reads Description as notes when there is a name column', () => {
+  test('reads Description as notes when there is a name column', () => {
     expect(detectColumns(['Description', 'Item'], ['Tall', 'Arch'])).toEqual({
       name: 1,
       notes: 0,
     });
   });
 
-  it.each([
+  test.each([
     ['Price when Value is the row total', 45, 2],
     ['Value when Price is unrelated', 60, 3],
   ])('takes %s', (_description, value, expectedIndex) => {
@@ -59,7 +59,7 @@ describe('detectMapping', () => {
     expect(columnIndexes.replacementValue).toBe(expectedIndex);
   });
 
-  it.each([
+  test.each([
     [
       'Total beside Available',
       ['Item', 'Available', 'Total'],
@@ -84,13 +84,13 @@ describe('detectMapping', () => {
     expect(detectColumns(header, row).totalQty).toBe(expectedIndex);
   });
 
-  it('refuses two tables side by side', () => {
+  test('refuses two tables side by side', () => {
     expect(() =>
       detectColumns(['Item', 'Qty', 'Item', 'Qty'], ['Arch', 2, 'Vase', 9]),
     ).toThrow('side by side');
   });
 
-  it('finds the header below a title that is also a header word', () => {
+  test('finds the header below a title that is also a header word', () => {
     const rows = [['Inventory'], [], ['Item', 'Qty'], ['Arch', 2]];
 
     expect(detectMapping({ name: '', rows }).firstRowIndex).toBe(2);
@@ -98,7 +98,7 @@ describe('detectMapping', () => {
 });
 
 describe('assignColumn', () => {
-  it('takes the column away from the field that had it', () => {
+  test('takes the column away from the field that had it', () => {
     const mapping = {
       firstRowIndex: 0,
       hasHeader: true,
@@ -110,7 +110,7 @@ describe('assignColumn', () => {
 });
 
 describe('summarizeColumns', () => {
-  it('labels columns by letter when there is no header', () => {
+  test('labels columns by letter when there is no header', () => {
     const sheet = {
       name: '',
       rows: [

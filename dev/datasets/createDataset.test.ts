@@ -13,17 +13,17 @@ import { createSampleBusiness } from './sample/createSampleBusiness';
 describe.each(['sample', 'stress', 'medium'] as const)('%s dataset', name => {
   const records = createDataset({ name, seed: 7 }, TODAY);
 
-  it('passes the validation of a backup import unchanged', async () => {
+  test('passes the validation of a backup import unchanged', async () => {
     await expect(validateRecords(records)).resolves.toEqual(records);
   });
 
-  it('has events in every status', () => {
+  test('has events in every status', () => {
     expect(new Set(listEvents(records).map(event => event.status))).toEqual(
       new Set(['draft', 'loading', 'out', 'returning', 'closed']),
     );
   });
 
-  it('has counted every unit of its closed events', () => {
+  test('has counted every unit of its closed events', () => {
     const incompleteLines = Object.values(records.closedEvents)
       .flatMap(event => event.lines)
       .filter(line => getCountedQty(line) !== line.qty);
@@ -31,7 +31,7 @@ describe.each(['sample', 'stress', 'medium'] as const)('%s dataset', name => {
     expect(incompleteLines).toEqual([]);
   });
 
-  it('has a unique file name for each photo', () => {
+  test('has a unique file name for each photo', () => {
     const fileNames = listPhotoFileNames(records);
 
     expect(new Set(fileNames).size).toBe(fileNames.length);
@@ -41,7 +41,7 @@ describe.each(['sample', 'stress', 'medium'] as const)('%s dataset', name => {
 describe('createSampleBusiness', () => {
   const records = createSampleBusiness(TODAY);
 
-  it('is short of one plinth for the first birthday and of nothing else', () => {
+  test('is short of one plinth for the first birthday and of nothing else', () => {
     const events = Object.values(records.openEvents);
     const shortages = events.flatMap(event => {
       const availability = getAvailability({
@@ -67,7 +67,7 @@ describe('createSampleBusiness', () => {
     ]);
   });
 
-  it('draws each of its pictures with finite coordinates', () => {
+  test('draws each of its pictures with finite coordinates', () => {
     for (const fileName of listPhotoFileNames(records)) {
       const { uri } = drawPicture(parsePictureName(fileName));
 
@@ -79,7 +79,7 @@ describe('createSampleBusiness', () => {
 describe('generateBusiness', () => {
   const options = { size: 'medium', seed: 1, today: TODAY } as const;
 
-  it.each([
+  test.each([
     ['medium', 1],
     ['large', 10],
   ] as const)('generates the record counts of size=%s', (size, factor) => {
@@ -100,11 +100,11 @@ describe('generateBusiness', () => {
     });
   });
 
-  it('returns equal records for equal seeds', () => {
+  test('returns equal records for equal seeds', () => {
     expect(generateBusiness(options)).toEqual(generateBusiness(options));
   });
 
-  it('returns different items for different seeds', () => {
+  test('returns different items for different seeds', () => {
     const listItemNames = (seed: number) =>
       Object.values(generateBusiness({ ...options, seed }).items).map(
         item => item.name,
@@ -113,7 +113,7 @@ describe('generateBusiness', () => {
     expect(listItemNames(1)).not.toEqual(listItemNames(2));
   });
 
-  it('adds one 300-line event in Loading with hasLongEvent', () => {
+  test('adds one 300-line event in Loading with hasLongEvent', () => {
     const records = generateBusiness({ ...options, hasLongEvent: true });
 
     expect(

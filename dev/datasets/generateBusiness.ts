@@ -39,7 +39,7 @@ const ITEM_TEMPLATES: ItemDefinition[] = Object.values(SAMPLE_ITEMS);
 
 export type BusinessSize = keyof typeof BUSINESS_SIZES;
 
-export interface GenerationOptions {
+interface GenerationOptions {
   size: BusinessSize;
   seed: number;
   today: string;

@@ -27,7 +27,7 @@ function drawPanel([x, top]: Point, width: number, color: string): string {
   );
 }
 
-/** Returns the point at `index` in a square grid centred above the floor. */
+/** Returns the point at `index` in a square grid centered above the floor. */
 function getGridPoint(index: number, columnCount: number): Point {
   const spacing = 196 / (columnCount - 1);
   return [

@@ -1,4 +1,4 @@
-// A picture is SVG markup in a 480 by 360 area whose origin is its centre.
+// A picture is SVG markup in a 480 by 360 area whose origin is its center.
 // Subjects stay within 120 of the origin vertically, so crops keep them whole.
 
 export const COLORS = {

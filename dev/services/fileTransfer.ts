@@ -60,7 +60,7 @@ export function createPhotoLibrary(
       }
       const files = await selectFiles('image/*', maxCount > 1);
       if (files.length === 0) {
-        return { status: 'cancelled' };
+        return { status: 'canceled' };
       }
       const paths = await Promise.all(
         files

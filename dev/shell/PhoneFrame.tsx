@@ -1,7 +1,7 @@
 import './PhoneFrame.css';
 
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactNode } from 'react';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
 /** An iframe, so that the app, its modals and its sheets get a phone-sized window. */
 export function PhoneFrame(): ReactNode {

@@ -10,7 +10,7 @@ import interMedium from '../../assets/fonts/Inter-Medium.ttf';
 import interRegular from '../../assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
 
-/** Loads the fonts and exposes each colour token as a CSS custom property. */
+/** Loads the fonts and exposes each color token as a CSS custom property. */
 export async function loadStyles(): Promise<void> {
   const { light, dark } = PALETTES;
   for (const name of Object.keys(light) as (keyof Palette)[]) {

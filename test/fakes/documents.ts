@@ -29,7 +29,7 @@ export function createFakeDocuments(files: FakeFiles) {
       await faults.beginOperation('saveDocument');
       if (isNextSaveCanceled) {
         isNextSaveCanceled = false;
-        return 'cancelled';
+        return 'canceled';
       }
       savedFiles.push(readExportedFile(files, file));
       return 'saved';

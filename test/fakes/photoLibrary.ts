@@ -38,7 +38,7 @@ export function createFakePhotoLibrary(files: FakeFiles) {
       }
       const selection = queue.shift();
       if (!selection) {
-        return { status: 'cancelled' };
+        return { status: 'canceled' };
       }
       if (selection === 'denied') {
         return { status: 'denied' };

@@ -9,13 +9,13 @@ describe('addItemPhoto', () => {
   });
   const input = { itemId: item.id, photo: buildPhoto() };
 
-  it('rejects an eleventh photo', () => {
+  test('rejects an eleventh photo', () => {
     expect(
       getRuleIssues(buildRecords({ items: [item] }), addItemPhoto, input),
     ).toMatchObject([{ message: 'The limit is 10 photos.' }]);
   });
 
-  it('rejects a deleted item', () => {
+  test('rejects a deleted item', () => {
     expect(getRuleIssues(buildRecords(), addItemPhoto, input)).toMatchObject([
       { message: 'This item has been deleted.' },
     ]);

@@ -30,7 +30,7 @@ function setUpDraftFiles(sourceCount = 1) {
 }
 
 describe('importImages', () => {
-  it('reports the dimensions that the resizer returns', async () => {
+  test('reports the dimensions that the resizer returns', async () => {
     const { importImages, getResults } = setUpDraftFiles();
 
     await importImages();
@@ -40,7 +40,7 @@ describe('importImages', () => {
     ]);
   });
 
-  it('replaces the source file with a draft file', async () => {
+  test('replaces the source file with a draft file', async () => {
     const { importImages, files } = setUpDraftFiles();
 
     await importImages();
@@ -50,7 +50,7 @@ describe('importImages', () => {
     ]);
   });
 
-  it('continues after an unreadable image', async () => {
+  test('continues after an unreadable image', async () => {
     const { importImages, getResults, imageResizer } = setUpDraftFiles(2);
     imageResizer.failNext('resizeImage');
 
@@ -59,7 +59,7 @@ describe('importImages', () => {
     expect(getResults()).toMatchObject(['unreadable', { width: 1600 }]);
   });
 
-  it('does not call the resizer when the disk is nearly full', async () => {
+  test('does not call the resizer when the disk is nearly full', async () => {
     const { importImages, getResults, files, imageResizer } = setUpDraftFiles();
     files.setFreeSpace(1_000);
 
@@ -71,7 +71,7 @@ describe('importImages', () => {
 });
 
 describe('copyPhotos', () => {
-  it('gives a copy its own id and file and keeps the caption', async () => {
+  test('gives a copy its own id and file and keeps the caption', async () => {
     const { draftFiles, onResult, getResults, files } = setUpDraftFiles(0);
     const photo = buildPhoto({ caption: 'Front' });
     writeFakeImage(files, getPhotoPath(files, photo.fileUri));
@@ -86,7 +86,7 @@ describe('copyPhotos', () => {
 });
 
 describe('removeAll', () => {
-  it('also deletes the files of an import that is in progress', async () => {
+  test('also deletes the files of an import that is in progress', async () => {
     const { importImages, draftFiles, files } = setUpDraftFiles(3);
 
     await Promise.all([importImages(), draftFiles.removeAll()]);

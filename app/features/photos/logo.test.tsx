@@ -22,7 +22,7 @@ describe('the business editor', () => {
     return services;
   }
 
-  it('saves the business name', async () => {
+  test('saves the business name', async () => {
     await openBusinessEditor();
 
     await typeText('Business name', 'Fern Hire');
@@ -31,7 +31,7 @@ describe('the business editor', () => {
     expect(screen.getByText('Fern Hire')).toBeVisible();
   });
 
-  it('replaces the logo with a 600 px PNG under a new name', async () => {
+  test('replaces the logo with a 600 px PNG under a new name', async () => {
     const services = await openBusinessEditor();
     services.photoLibrary.queueSelection([CAMERA_IMAGE]);
 
@@ -49,7 +49,7 @@ describe('the business editor', () => {
     ]);
   });
 
-  it('deletes the file of a removed logo', async () => {
+  test('deletes the file of a removed logo', async () => {
     const { files } = await openBusinessEditor();
 
     await press('Change logo');

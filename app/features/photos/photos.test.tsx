@@ -39,7 +39,7 @@ async function readPhotos(services: FakeServices) {
 }
 
 describe('the camera', () => {
-  it('takes several photos in a row', async () => {
+  test('takes several photos in a row', async () => {
     await openItemEditor();
 
     await press('Camera');
@@ -51,7 +51,7 @@ describe('the camera', () => {
     expect(screen.getByText('Photos · 2 of 10')).toBeVisible();
   });
 
-  it('deletes the file of a retaken photo', async () => {
+  test('deletes the file of a retaken photo', async () => {
     const { files } = await openItemEditor();
 
     await press('Camera');
@@ -61,7 +61,7 @@ describe('the camera', () => {
     expect(files.listPaths()).toEqual([]);
   });
 
-  it('fires the flash once it is turned on', async () => {
+  test('fires the flash once it is turned on', async () => {
     const { camera } = await openItemEditor();
 
     await press('Camera');
@@ -71,7 +71,7 @@ describe('the camera', () => {
     expect(camera.captures).toEqual([{ isFlashOn: true }]);
   });
 
-  it('names the review and hides the flash while a photo is reviewed', async () => {
+  test('names the review and hides the flash while a photo is reviewed', async () => {
     await openItemEditor();
 
     await press('Camera');
@@ -83,7 +83,7 @@ describe('the camera', () => {
     expect(screen.queryByLabelText('Turn flash on')).toBeNull();
   });
 
-  it('offers no further photo at the limit', async () => {
+  test('offers no further photo at the limit', async () => {
     await openItemEditor(buildPhotos(9));
 
     await press('Camera');
@@ -92,7 +92,7 @@ describe('the camera', () => {
     expect(screen.queryByText('Take another')).toBeNull();
   });
 
-  it('stays open after a failed capture', async () => {
+  test('stays open after a failed capture', async () => {
     const { camera } = await openItemEditor();
     camera.failNext('capturePhoto');
 
@@ -103,7 +103,7 @@ describe('the camera', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
-  it('points to the library on a device without a camera', async () => {
+  test('points to the library on a device without a camera', async () => {
     const { camera } = await openItemEditor();
     camera.isAvailable = false;
 
@@ -112,7 +112,7 @@ describe('the camera', () => {
     expect(screen.getByText(/The camera isn’t available/)).toBeVisible();
   });
 
-  it('does not open when the disk is nearly full', async () => {
+  test('does not open when the disk is nearly full', async () => {
     const { files } = await openItemEditor();
     files.setFreeSpace(1_000);
 
@@ -123,7 +123,7 @@ describe('the camera', () => {
 });
 
 describe('the library', () => {
-  it('keeps the readable photos of a selection', async () => {
+  test('keeps the readable photos of a selection', async () => {
     const { photoLibrary } = await openItemEditor();
     photoLibrary.queueSelection(['unreadable', CAMERA_IMAGE], 1);
 
@@ -133,7 +133,7 @@ describe('the library', () => {
     expect(screen.getByText(/2 photos couldn’t be read/)).toBeVisible();
   });
 
-  it('shows progress and disables Save during an import', async () => {
+  test('shows progress and disables Save during an import', async () => {
     const { photoLibrary, imageResizer } = await openItemEditor();
     photoLibrary.queueSelection([CAMERA_IMAGE, CAMERA_IMAGE]);
     imageResizer.pause('resizeImage');
@@ -144,7 +144,7 @@ describe('the library', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  it('stops at 10 photos', async () => {
+  test('stops at 10 photos', async () => {
     const { photoLibrary } = await openItemEditor(buildPhotos(9));
     photoLibrary.queueSelection([CAMERA_IMAGE, CAMERA_IMAGE]);
 
@@ -154,7 +154,7 @@ describe('the library', () => {
     expect(screen.queryByRole('button', { name: 'Library' })).toBeNull();
   });
 
-  it('offers Open Settings when access is denied', async () => {
+  test('offers Open Settings when access is denied', async () => {
     const { photoLibrary } = await openItemEditor();
     photoLibrary.queueDenial();
 
@@ -163,7 +163,7 @@ describe('the library', () => {
     expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   });
 
-  it('stores a long edge of 2400 px at high quality', async () => {
+  test('stores a long edge of 2400 px at high quality', async () => {
     const services = await openItemEditor([], { photoQuality: 'high' });
     services.photoLibrary.queueSelection([{ width: 3000, height: 4000 }]);
 
@@ -175,7 +175,7 @@ describe('the library', () => {
     ]);
   });
 
-  it('leaves no file when the editor is cancelled', async () => {
+  test('leaves no file when the editor is canceled', async () => {
     const { photoLibrary, files } = await openItemEditor();
     photoLibrary.queueSelection([CAMERA_IMAGE]);
 
@@ -186,7 +186,7 @@ describe('the library', () => {
     expect(files.listPaths()).toEqual([]);
   });
 
-  it('saves straight to an item from its empty picture', async () => {
+  test('saves straight to an item from its empty picture', async () => {
     const services = await openItem();
     services.photoLibrary.queueSelection([CAMERA_IMAGE, CAMERA_IMAGE]);
 
@@ -198,7 +198,7 @@ describe('the library', () => {
 });
 
 describe('the viewer', () => {
-  it('uses the dark palette in the light theme', async () => {
+  test('uses the dark palette in the light theme', async () => {
     await openItem(buildPhotos(1));
 
     await press('View photos');
@@ -208,7 +208,7 @@ describe('the viewer', () => {
     });
   });
 
-  it('saves a caption', async () => {
+  test('saves a caption', async () => {
     const services = await openItemEditor(buildPhotos(1));
 
     await press('Photo 1');
@@ -219,7 +219,7 @@ describe('the viewer', () => {
     expect(await readPhotos(services)).toMatchObject([{ caption: 'Front' }]);
   });
 
-  it('stays open on a caption that is too long', async () => {
+  test('stays open on a caption that is too long', async () => {
     await openItemEditor(buildPhotos(1));
 
     await press('Photo 1');
@@ -229,7 +229,7 @@ describe('the viewer', () => {
     expect(screen.getByText('Use 80 characters or fewer.')).toBeOnTheScreen();
   });
 
-  it('moves the chosen cover to the front', async () => {
+  test('moves the chosen cover to the front', async () => {
     const [first, second] = buildPhotos(2);
     const services = await openItemEditor([first, second]);
 
@@ -241,7 +241,7 @@ describe('the viewer', () => {
     expect(await readPhotos(services)).toEqual([second, first]);
   });
 
-  it('deletes a photo’s file only on Save', async () => {
+  test('deletes a photo’s file only on Save', async () => {
     const { files } = await openItemEditor(buildPhotos(1));
 
     await press('Photo 1');
@@ -253,7 +253,7 @@ describe('the viewer', () => {
     expect(files.listPaths()).toEqual([]);
   });
 
-  it('pages through stored photos without editing controls', async () => {
+  test('pages through stored photos without editing controls', async () => {
     await openItem([buildPhoto(), buildPhoto({ caption: 'Back' })]);
 
     await press('View photos');
@@ -263,7 +263,7 @@ describe('the viewer', () => {
     expect(screen.queryByLabelText('Delete photo')).toBeNull();
   });
 
-  it('shows a placeholder for a missing file', async () => {
+  test('shows a placeholder for a missing file', async () => {
     await openItem([buildPhoto({ caption: 'Front' })]);
 
     await press('View photos');

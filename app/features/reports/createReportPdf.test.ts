@@ -39,7 +39,7 @@ function setUpReport(options?: FakeServicesOptions) {
 }
 
 describe('createReportPdf', () => {
-  it('leaves only the named PDF in the cache directory', async () => {
+  test('leaves only the named PDF in the cache directory', async () => {
     const { createPdf, files } = setUpReport();
 
     await createPdf();
@@ -49,7 +49,7 @@ describe('createReportPdf', () => {
     ]);
   });
 
-  it('embeds photos as small data URIs', async () => {
+  test('embeds photos as small data URIs', async () => {
     const { createPdf, imageResizer, pdf } = setUpReport();
 
     await createPdf();
@@ -62,7 +62,7 @@ describe('createReportPdf', () => {
     ).toHaveLength(3);
   });
 
-  it('succeeds when a photo file and the logo file are missing', async () => {
+  test('succeeds when a photo file and the logo file are missing', async () => {
     const { createPdf, files, photoPaths } = setUpReport();
     await files.remove(photoPaths[0]);
 
@@ -76,7 +76,7 @@ describe('createReportPdf', () => {
     });
   });
 
-  it('uses the page size of the region', async () => {
+  test('uses the page size of the region', async () => {
     const { createPdf, pdf } = setUpReport({
       locale: { languageTag: 'en-GB', regionCode: 'GB' },
     });
@@ -86,7 +86,7 @@ describe('createReportPdf', () => {
     expect(pdf.requests).toMatchObject([{ pageWidth: 595, pageHeight: 842 }]);
   });
 
-  it('reports progress after each photo', async () => {
+  test('reports progress after each photo', async () => {
     const onProgress = jest.fn();
 
     await setUpReport().createPdf({ onProgress });
@@ -94,7 +94,7 @@ describe('createReportPdf', () => {
     expect(onProgress.mock.calls).toEqual([[0.25], [0.5], [0.75]]);
   });
 
-  it('skips the remaining work once aborted', async () => {
+  test('skips the remaining work once aborted', async () => {
     const { createPdf, imageResizer, pdf } = setUpReport();
     const controller = new AbortController();
 
@@ -107,7 +107,7 @@ describe('createReportPdf', () => {
     expect(pdf.requests).toEqual([]);
   });
 
-  it('refuses when the disk is nearly full', async () => {
+  test('refuses when the disk is nearly full', async () => {
     const { createPdf, files } = setUpReport();
     files.setFreeSpace(1_000);
 

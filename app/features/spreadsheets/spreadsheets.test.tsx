@@ -50,7 +50,7 @@ async function readStoredItems() {
 }
 
 describe('import', () => {
-  it('fills an empty inventory from the chosen sheet of a workbook', async () => {
+  test('fills an empty inventory from the chosen sheet of a workbook', async () => {
     services = await renderApp();
     await openTab('Inventory');
     await chooseFile(readFixture('sheets.xlsx'));
@@ -67,7 +67,7 @@ describe('import', () => {
     expect(await readStoredItems()).toHaveLength(3);
   });
 
-  it('previews each outcome before it writes anything', async () => {
+  test('previews each outcome before it writes anything', async () => {
     const items = [buildItem({ name: 'Arch' }), buildItem({ name: 'Sign' })];
     await openPreview('Name,Qty\nArch,5\nSign,2\nVase,1\nVase,2\nEasel,lots', {
       items,
@@ -85,7 +85,7 @@ describe('import', () => {
     expect(services.databases.counters.writeCount).toBe(0);
   });
 
-  it('lets the user map a file that has no header', async () => {
+  test('lets the user map a file that has no header', async () => {
     await openSpreadsheets();
     await chooseFile('7,Oak easel\n3,Glass vase');
     expect(
@@ -104,7 +104,7 @@ describe('import', () => {
     ]);
   });
 
-  it('names the cause of a refusal and deletes its copy of the file', async () => {
+  test('names the cause of a refusal and deletes its copy of the file', async () => {
     await openSpreadsheets();
     await chooseFile('%PDF-1.7');
 
@@ -119,7 +119,7 @@ describe('import', () => {
     ).toBe(false);
   });
 
-  it('shows progress without Cancel while it writes 5,000 rows', async () => {
+  test('shows progress without Cancel while it writes 5,000 rows', async () => {
     await openPreview(createItemCsv(5000));
     expect(screen.getAllByText(/^Item \d+$/).length).toBeLessThan(100);
     const resumeWrites = services.databases.pause('setMany');
@@ -134,7 +134,7 @@ describe('import', () => {
     expect(await readStoredItems()).toHaveLength(5000);
   });
 
-  it('leaves the inventory as it was when a write fails partway', async () => {
+  test('leaves the inventory as it was when a write fails partway', async () => {
     const items = [buildItem({ name: 'Item 1', totalQty: 9 })];
     await openPreview(createItemCsv(1200), { items });
     services.databases.failNext('setMany', 1);
@@ -148,7 +148,7 @@ describe('import', () => {
     expect(await readStoredItems()).toEqual(items);
   });
 
-  it('imports once on a double tap', async () => {
+  test('imports once on a double tap', async () => {
     await openPreview(createItemCsv(2));
     const button = screen.getByRole('button', { name: 'Import 2 items' });
 
@@ -163,7 +163,7 @@ describe('import', () => {
 });
 
 describe('export', () => {
-  it('shares a file that has nothing to import', async () => {
+  test('shares a file that has nothing to import', async () => {
     await openSpreadsheets({ items: [buildItem({ name: '=1+1' })] });
 
     await press('Share inventory');
@@ -181,7 +181,7 @@ describe('export', () => {
     ).toBeDisabled();
   });
 
-  it('saves a template when there are no items', async () => {
+  test('saves a template when there are no items', async () => {
     await openSpreadsheets();
 
     await press('Save template to files');
@@ -191,7 +191,7 @@ describe('export', () => {
     ).toMatch(/^\ufeffName,.*Notes\r\n$/);
   });
 
-  it('says so when the file cannot be written', async () => {
+  test('says so when the file cannot be written', async () => {
     await openSpreadsheets();
     services.files.failNext('write');
 

@@ -1,6 +1,6 @@
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
 
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@app/theme/tokens';
 import { usePalette } from '@app/theme/usePalette';

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
+import DateTimePicker from '@react-native-community/datetimepicker';
 
 import { usePalette } from '@app/theme/usePalette';
 import { convertDateToInstant, convertInstantToDate } from '@data/dates';

@@ -1,5 +1,5 @@
-import { Platform } from 'react-native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import PdfRendererView from 'react-native-pdf-renderer';
 
 import { usePalette } from '@app/theme/usePalette';

@@ -110,7 +110,7 @@ describe('saveDocument', () => {
   test('reports a canceled dialog', async () => {
     openSaveDialog.mockRejectedValue(CANCELLATION);
 
-    expect(await documents.saveDocument(file)).toBe('cancelled');
+    expect(await documents.saveDocument(file)).toBe('canceled');
   });
 
   test('rejects a failed write, which the library resolves', async () => {

@@ -72,7 +72,7 @@ export const documents: DocumentService = {
       copy: true,
     }).catch(ignoreCancellation);
     if (!results) {
-      return 'cancelled';
+      return 'canceled';
     }
     const [{ error }] = results;
     if (error) {

@@ -28,7 +28,7 @@ test('asks for compatible photos without the library permission', async () => {
 });
 
 test.each([
-  ['cancelled', { didCancel: true }],
+  ['canceled', { didCancel: true }],
   ['denied', { errorCode: 'permission' }],
 ])('reports a %s selection', async (status, response) => {
   launchImageLibrary.mockResolvedValue(response);
@@ -82,7 +82,7 @@ test('cancels a second selection while the picker is open', async () => {
 
   expect(selections.map(({ status }) => status)).toEqual([
     'selected',
-    'cancelled',
+    'canceled',
   ]);
   expect(launchImageLibrary).toHaveBeenCalledTimes(1);
 });

@@ -24,7 +24,7 @@ async function launchPicker(maxCount: number): Promise<PhotoSelection> {
       includeExtra: false,
     });
   if (didCancel) {
-    return { status: 'cancelled' };
+    return { status: 'canceled' };
   }
   if (errorCode === 'permission') {
     return { status: 'denied' };
@@ -52,7 +52,7 @@ export const photoLibrary: PhotoLibraryService = {
       throw new RangeError(`maxCount must be at least 1, received ${maxCount}`);
     }
     if (isPickerOpen) {
-      return { status: 'cancelled' };
+      return { status: 'canceled' };
     }
     isPickerOpen = true;
     try {

@@ -51,7 +51,7 @@ describe('without the globals that Hermes lacks', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['UTF-8 text', readBytes('semicolon.csv')],
     ['UTF-16 text', readBytes('utf-16.txt')],
     ['Windows-1252 text', readBytes('windows-1252.csv')],
@@ -65,7 +65,7 @@ describe('without the globals that Hermes lacks', () => {
     expect(sheet.rows.flat()).toContain('Piñata stand');
   });
 
-  it('writes CSV', () => {
+  test('writes CSV', () => {
     const { createInventoryCsv } = jest.requireActual('../exportCsv');
 
     expect(createInventoryCsv({ items: {}, categories: {} })).toContain(

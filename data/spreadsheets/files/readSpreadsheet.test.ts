@@ -34,7 +34,7 @@ async function readRows(content: string | Uint8Array) {
   return sheet.rows;
 }
 
-it.each([
+test.each([
   'comma.csv',
   'semicolon.csv',
   'utf-16.txt',
@@ -60,7 +60,7 @@ it.each([
 });
 
 describe('text files', () => {
-  it.each([
+  test.each([
     ['windows-1252', 'Crème – £5 €'],
     ['windows-1252', 'Café'],
     ['utf-8', 'Café'],
@@ -74,7 +74,7 @@ describe('text files', () => {
     ]);
   });
 
-  it.each(['utf-8', 'windows-1252'])(
+  test.each(['utf-8', 'windows-1252'])(
     'decodes %s when the first accent comes late',
     async encoding => {
       const rows = await readRows(
@@ -85,7 +85,7 @@ describe('text files', () => {
     },
   );
 
-  it('keeps a quoted line break in its cell among mixed line endings', async () => {
+  test('keeps a quoted line break in its cell among mixed line endings', async () => {
     expect(
       await readRows('Name,Notes\r\nArch,"Two\r\nhalves"\nSign,\rEasel,Oak'),
     ).toEqual([
@@ -96,13 +96,13 @@ describe('text files', () => {
     ]);
   });
 
-  it('ignores empty rows below the table when it applies the row limit', async () => {
+  test('ignores empty rows below the table when it applies the row limit', async () => {
     expect(
       await readRows(`Name,Qty\nArch,2\n${',\n'.repeat(100_000)}`),
     ).toHaveLength(2);
   });
 
-  it('names the row of an unclosed quotation mark', async () => {
+  test('names the row of an unclosed quotation mark', async () => {
     await expect(
       readRows('Name,Qty\nArch,2\n"Sign,1\nEasel,3'),
     ).rejects.toThrow('Row 3 has a stray quotation mark');
@@ -110,13 +110,13 @@ describe('text files', () => {
 });
 
 describe('workbooks', () => {
-  it('omits hidden, empty and chart sheets', async () => {
+  test('omits hidden, empty and chart sheets', async () => {
     const sheets = await readSpreadsheet(readFixture('sheets.xlsx'));
 
     expect(sheets.map(sheet => sheet.name)).toEqual(['Stock', 'Suppliers']);
   });
 
-  it('reads numbers, dates and line breaks as the sheet shows them', async () => {
+  test('reads numbers, dates and line breaks as the sheet shows them', async () => {
     const { plannedItems } = await planFileImport(
       readFixture('cell-types.xlsx'),
     );
@@ -127,7 +127,7 @@ describe('workbooks', () => {
     ]);
   });
 
-  it('rejects a formula error, a formula without a result and a date as quantities', async () => {
+  test('rejects a formula error, a formula without a result and a date as quantities', async () => {
     const { rejectedRows } = await planFileImport(
       readFixture('cell-types.xlsx'),
     );
@@ -139,7 +139,7 @@ describe('workbooks', () => {
     ]);
   });
 
-  it('refuses 20,001 rows without parsing their cells', async () => {
+  test('refuses 20,001 rows without parsing their cells', async () => {
     // Parsing would fail on the shared string that does not exist.
     const rows = '<row><c t="s"><v>999</v></c></row>'.repeat(
       LIMITS.spreadsheetRows + 2,
@@ -153,7 +153,7 @@ describe('workbooks', () => {
     );
   });
 
-  it('stops inflating an entry that outgrows its declared size', async () => {
+  test('stops inflating an entry that outgrows its declared size', async () => {
     const bytes = Buffer.from(editWorkbook(() => ' '.repeat(1_000_000)));
     const centralHeaderOffset = bytes.lastIndexOf(SHEET_PATH) - 46;
     bytes.writeUInt32LE(100, centralHeaderOffset + 24);
@@ -163,7 +163,7 @@ describe('workbooks', () => {
 });
 
 describe('refusals', () => {
-  it.each([
+  test.each([
     ['is empty', () => ' \n,,\n'],
     ['a PDF', () => '%PDF-1.7'],
     ['a picture', () => Buffer.from('89504e470d0a1a0a', 'hex')],
@@ -192,7 +192,7 @@ describe('refusals', () => {
     await expect(planFileImport(createContent())).rejects.toThrow(cause);
   });
 
-  it.each(['report.csv', 'utf-16.txt', 'sheets.xlsx'])(
+  test.each(['report.csv', 'utf-16.txt', 'sheets.xlsx'])(
     'gives a plan or a named error when bytes of %s are corrupted',
     async fileName => {
       const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 6 });

@@ -6,7 +6,7 @@ import {
 } from '../../../dev/previewOptions';
 
 /** A Friday. */
-export const TODAY = '2027-06-11';
+const TODAY = '2027-06-11';
 
 const LOCAL_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const LAUNCH_TIMEOUT_MS = 60_000;

@@ -1,5 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { useAppSelector } from '@app/redux/hooks';
 import type { ConditionRecord } from '@data/schema';

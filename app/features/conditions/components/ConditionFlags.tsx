@@ -1,5 +1,5 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip } from '@app/components/Chip';
 import { CONDITION_STYLES } from '@app/components/conditionStyles';

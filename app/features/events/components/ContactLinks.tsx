@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { Touchable } from '@app/components/Touchable';

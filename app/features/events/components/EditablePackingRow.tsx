@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { QuantityStepper } from '@app/components/QuantityStepper';
 import { StepperRow } from '@app/components/StepperRow';

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '@app/components/IconButton';
 import { useActionMenu } from '@app/hooks/useActionMenu';

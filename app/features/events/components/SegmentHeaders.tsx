@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@app/components/Notice';
 import { SectionHeader } from '@app/components/SectionHeader';

@@ -1,5 +1,5 @@
-import { Keyboard, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@app/components/Button';
 import { useExclusiveTask } from '@app/hooks/useExclusiveTask';

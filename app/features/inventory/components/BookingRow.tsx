@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 
 import { AppText } from '@app/components/AppText';
 import { CONDITION_STYLES } from '@app/components/conditionStyles';

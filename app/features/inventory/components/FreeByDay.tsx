@@ -1,5 +1,5 @@
-import { FlatList, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { FreeQtyBadge } from '@app/features/availability/components/FreeQtyBadge';

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { GroupedCell } from '@app/components/GroupedCell';
 import { GroupedRow } from '@app/components/GroupedRow';

@@ -1,5 +1,5 @@
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { GroupedCell } from '@app/components/GroupedCell';

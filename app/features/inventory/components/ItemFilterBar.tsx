@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterChips } from '@app/components/FilterChips';
 import { SearchField } from '@app/components/SearchField';

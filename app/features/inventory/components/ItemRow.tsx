@@ -1,6 +1,6 @@
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@app/components/AppText';
 import { GroupedRow } from '@app/components/GroupedRow';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { GroupedSection } from '@app/components/GroupedSection';
 import { TextField } from '@app/components/TextField';

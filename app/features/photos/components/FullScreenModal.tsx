@@ -1,5 +1,5 @@
-import { Modal, StatusBar, StyleSheet, TextInput, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { Modal, StatusBar, StyleSheet, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import {
   SIZES,
   SPACING,
 } from '@app/theme/tokens';
-import { ThemeOverrideContext } from '@app/theme/usePalette';
+import { ThemeContext } from '@app/theme/usePalette';
 
 interface FullScreenModalProps {
   title: string;
@@ -48,7 +48,7 @@ export function FullScreenModal({
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
-      <ThemeOverrideContext value="dark">
+      <ThemeContext value="dark">
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -77,7 +77,7 @@ export function FullScreenModal({
             </KeyboardAvoidingView>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </ThemeOverrideContext>
+      </ThemeContext>
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from '@app/components/Thumbnail';
 import { Touchable } from '@app/components/Touchable';

@@ -1,5 +1,5 @@
-import { Keyboard } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { StepperRow } from '@app/components/StepperRow';

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { HeaderButton } from '@app/components/HeaderButton';
 import { IconButton } from '@app/components/IconButton';

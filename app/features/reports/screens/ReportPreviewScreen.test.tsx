@@ -35,7 +35,7 @@ function getPreviewPath() {
   return screen.getByTestId('pdf-view').props.path;
 }
 
-it('opens on the packing list for an upcoming event', async () => {
+test('opens on the packing list for an upcoming event', async () => {
   await openEvent('loading', {});
 
   await press('Export PDF');
@@ -44,7 +44,7 @@ it('opens on the packing list for an upcoming event', async () => {
   expect(screen.getByText(/For the crew: 1 item, 1 unit/)).toBeVisible();
 });
 
-it('shows progress and disables Share until the PDF exists', async () => {
+test('shows progress and disables Share until the PDF exists', async () => {
   const { pdf } = await openEvent();
   pdf.pause('createPdf');
 
@@ -54,7 +54,7 @@ it('shows progress and disables Share until the PDF exists', async () => {
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
 });
 
-it('shares the kind that was chosen last', async () => {
+test('shares the kind that was chosen last', async () => {
   const { pdf, share } = await openEvent();
   const resumeConversion = pdf.pause('createPdf');
 
@@ -68,7 +68,7 @@ it('shares the kind that was chosen last', async () => {
   ]);
 });
 
-it('explains a failure and succeeds on retry', async () => {
+test('explains a failure and succeeds on retry', async () => {
   const { pdf } = await openEvent();
   pdf.failNext('createPdf');
 
@@ -79,7 +79,7 @@ it('explains a failure and succeeds on retry', async () => {
   expect(getPreviewPath()).toContain('Event-record');
 });
 
-it('says how many photos could not be included', async () => {
+test('says how many photos could not be included', async () => {
   const { files } = await openEvent();
   await files.remove(getPhotoPath(files, PHOTO.fileUri));
 
@@ -88,7 +88,7 @@ it('says how many photos could not be included', async () => {
   expect(screen.getByText('1 photo couldn’t be included.')).toBeVisible();
 });
 
-it.each([
+test.each([
   ['closed', 1, 'Nothing to report'],
   ['out', 0, 'Nothing to report yet'],
 ] as const)(
@@ -104,7 +104,7 @@ it.each([
   },
 );
 
-it('keeps Share available when the preview fails', async () => {
+test('keeps Share available when the preview fails', async () => {
   await openEvent();
 
   await press('Export PDF');
@@ -114,7 +114,7 @@ it('keeps Share available when the preview fails', async () => {
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
 });
 
-it('opens one share sheet on a double tap', async () => {
+test('opens one share sheet on a double tap', async () => {
   const { share } = await openEvent();
   share.pause('shareFile');
 
@@ -125,7 +125,7 @@ it('opens one share sheet on a double tap', async () => {
   expect(share.operations).toEqual(['shareFile']);
 });
 
-it('reports a failed share', async () => {
+test('reports a failed share', async () => {
   const { share } = await openEvent();
   share.failNext('shareFile');
 

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { GroupedRow } from '@app/components/GroupedRow';
 import { GroupedSection } from '@app/components/GroupedSection';

@@ -1,5 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 
 import { HeaderButton } from '@app/components/HeaderButton';
 import { useGoBack } from '@app/hooks/useGoBack';
@@ -15,7 +15,7 @@ import { useSpreadsheetImport } from '../hooks/useSpreadsheetImport';
 export function SpreadsheetImportScreen(): ReactElement {
   const goBack = useGoBack();
   const { step, isBusy, errorMessage, ...actions } = useSpreadsheetImport();
-  // The write cannot be cancelled, and its outcome must be seen.
+  // The write cannot be canceled, and its outcome must be seen.
   usePreventRemove(step.name === 'progress', () => {});
 
   const cancelButton = <HeaderButton label="Cancel" onPress={goBack} />;

@@ -1,5 +1,5 @@
-import { ActivityIndicator } from 'react-native';
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { GroupedRow } from '@app/components/GroupedRow';
 import { GroupedSection } from '@app/components/GroupedSection';

@@ -7,6 +7,7 @@ import {
 } from './dates';
 import { getReservedQty } from './events/counts';
 import { isOut, isOverdue } from './events/status';
+import type { RecordMap } from './records';
 import type { RentalEvent } from './schema';
 
 /** Units of one item that one event holds on each day of a range. */
@@ -100,4 +101,38 @@ export function findBusiestDay(
     }
   }
   return busiestDay;
+}
+
+function haveSameEventReservations(
+  first: RentalEvent,
+  second: RentalEvent | undefined,
+): boolean {
+  return (
+    first === second ||
+    (first.status === second?.status &&
+      first.startDate === second.startDate &&
+      first.endDate === second.endDate &&
+      first.lines.length === second.lines.length &&
+      first.lines.every((line, index) => {
+        const otherLine = second.lines[index];
+        return (
+          line.itemId === otherLine?.itemId &&
+          getReservedQty(line) === getReservedQty(otherLine)
+        );
+      }))
+  );
+}
+
+/** True when the two versions differ only in what reserves nothing, such as loaded units. */
+export function haveSameReservations(
+  first: RecordMap<RentalEvent>,
+  second: RecordMap<RentalEvent>,
+): boolean {
+  const firstEvents = Object.values(first);
+  return (
+    firstEvents.length === Object.keys(second).length &&
+    firstEvents.every(event =>
+      haveSameEventReservations(event, second[event.id]),
+    )
+  );
 }

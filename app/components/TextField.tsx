@@ -11,12 +11,15 @@ import { SPACING, TYPOGRAPHY } from '@app/theme/tokens';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldError';
+import { StatusText } from './StatusText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Hides the label where the section's title already names the field. */
   isLabelHidden?: boolean;
   error?: string;
+  /** A caution that does not prevent saving. */
+  warning?: string;
 }
 
 const VERTICAL_PADDING = 10;
@@ -29,6 +32,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  warning,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -60,6 +64,11 @@ export function TextField({
         ]}
       />
       <FieldError message={error} />
+      {warning && (
+        <View style={styles.warning}>
+          <StatusText text={warning} tone="warning" icon="alert" />
+        </View>
+      )}
     </View>
   );
 }
@@ -73,5 +82,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   input: { paddingHorizontal: SPACING.lg, paddingBottom: VERTICAL_PADDING },
+  warning: { paddingHorizontal: SPACING.lg, paddingBottom: VERTICAL_PADDING },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 });

@@ -13,18 +13,21 @@ interface ThumbnailProps {
   fileUri: string | undefined;
   size?: number;
   placeholderIcon?: IconName;
+  contentFit?: 'cover' | 'contain';
 }
 
 export function Thumbnail({
   fileUri,
   size = SIZES.thumbnail,
   placeholderIcon,
+  contentFit,
 }: ThumbnailProps): ReactElement {
   const { files } = useServices();
   return (
     <PhotoImage
       path={fileUri && getPhotoPath(files, fileUri)}
       placeholderIcon={placeholderIcon}
+      contentFit={contentFit}
       iconSize={size / 2}
       style={{ width: size, height: size, borderRadius: RADII.control }}
     />

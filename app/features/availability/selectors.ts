@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import { selectPendingByItemId } from '@app/features/conditions/selectors';
 import type { RootState } from '@app/redux/createAppStore';
 import {
@@ -10,13 +12,31 @@ import {
 import type { StockIndex } from '@data/availability';
 import { formatEventNames } from '@data/events/formatEventNames';
 import { isOverdue } from '@data/events/status';
-import { groupReservationsByItemId } from '@data/reservations';
+import type { RecordMap } from '@data/records';
+import {
+  groupReservationsByItemId,
+  haveSameReservations,
+} from '@data/reservations';
 import type { RentalEvent } from '@data/schema';
 
-/** Recomputes on every change to an open event; keep it out of checklist rows. */
+const keepWhileSameReservations = lruMemoize(
+  (eventsById: RecordMap<RentalEvent>) => eventsById,
+  haveSameReservations,
+);
+
+/**
+ * The open events as of the last change to a reservation, so that a loading
+ * tick recomputes no availability. Read only statuses, dates and reserved units.
+ */
+export function selectReservingEventsById(
+  state: RootState,
+): RecordMap<RentalEvent> {
+  return keepWhileSameReservations(selectOpenEventsById(state));
+}
+
 export const selectStockIndex = createAppSelector(
   [
-    selectOpenEventsById,
+    selectReservingEventsById,
     selectPendingByItemId,
     selectToday,
     state => selectSettings(state).turnaroundDays,

@@ -26,5 +26,5 @@ export function formatConditionSource(
   formatter: Formatter,
 ): string {
   const date = convertTimestampToDate(record.createdAt);
-  return `${record.eventName ?? 'Reported in storage'} · ${formatter.formatDate(date)}`;
+  return `${record.eventName ?? 'Reported in storage'} · ${formatter.formatDate(date).replaceAll(' ', '\u00a0')}`;
 }

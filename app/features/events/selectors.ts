@@ -1,4 +1,7 @@
-import { selectStockIndex } from '@app/features/availability/selectors';
+import {
+  selectReservingEventsById,
+  selectStockIndex,
+} from '@app/features/availability/selectors';
 import type { RootState } from '@app/redux/createAppStore';
 import {
   createAppSelector,
@@ -58,12 +61,13 @@ export const selectEventGroups = createAppSelector(
 
 export const selectShortages = createAppSelector(
   [
-    (_state: RootState, event: RentalEvent) => event,
+    (state: RootState, eventId: string) =>
+      selectReservingEventsById(state)[eventId],
     selectStockIndex,
     selectItemsById,
   ],
   (event, stock, itemsById): Shortage[] =>
-    listShortages(event, stock, itemsById),
+    event ? listShortages(event, stock, itemsById) : [],
 );
 
 export function selectLine(

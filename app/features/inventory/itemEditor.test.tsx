@@ -223,6 +223,18 @@ describe('existing item', () => {
     ).toEqual([]);
   });
 
+  test('a duplicate opens after Save', async () => {
+    await openChair();
+
+    await press('More actions');
+    await chooseMenuAction('Duplicate');
+    await press('Save');
+
+    expect(
+      screen.getByRole('heading', { name: 'Gold chair copy' }),
+    ).toBeVisible();
+  });
+
   test('a duplicate has the same fields and its own photo files', async () => {
     const services = await openChair();
 
@@ -246,4 +258,12 @@ describe('existing item', () => {
       services.files.getBytes(originalPath!),
     );
   });
+});
+
+test('a name that another item has is pointed out', async () => {
+  await openNewItem({ items: [chair] });
+
+  await typeText('Name', 'gold chair');
+
+  expect(screen.getByText(/already have an item with this name/)).toBeVisible();
 });

@@ -52,6 +52,21 @@ export const selectUsedCategories = createAppSelector(
   },
 );
 
+export function selectIsNameTaken(
+  state: RootState,
+  itemId: string,
+  name: string,
+): boolean {
+  // A case-insensitive comparison is enough for a hint, and cheap on each keystroke.
+  const lowerCaseName = name.trim().toLowerCase();
+  return Object.values(selectItemsById(state)).some(
+    item =>
+      item.name.length === lowerCaseName.length &&
+      item.id !== itemId &&
+      item.name.toLowerCase() === lowerCaseName,
+  );
+}
+
 /** The storage locations in use, the most used first. */
 export const selectLocationSearchEntries = createAppSelector(
   [selectItemsById],

@@ -123,6 +123,15 @@ describe('the camera', () => {
 });
 
 describe('the library', () => {
+  test('explains a full disk before it opens', async () => {
+    const { files } = await openItemEditor();
+    files.setFreeSpace(1_000);
+
+    await press('Library');
+
+    expect(screen.getByText(/isn’t enough free space/)).toBeVisible();
+  });
+
   test('keeps the readable photos of a selection', async () => {
     const { photoLibrary } = await openItemEditor();
     photoLibrary.queueSelection(['unreadable', CAMERA_IMAGE], 1);

@@ -20,7 +20,7 @@ function getTone({ freeQty, conflictingEventIds }: Availability): Tone {
   return conflictingEventIds.length > 0 ? 'warning' : 'success';
 }
 
-/** The free quantity, or the shortage as a negative number. The caller labels it. */
+/** The free quantity, colored by how booked the item is. The caller labels it. */
 export function FreeQtyBadge({
   availability,
 }: {
@@ -28,7 +28,6 @@ export function FreeQtyBadge({
 }): ReactElement {
   const palette = usePalette();
   const { formatNumber } = useFormatter();
-  const { freeQty, shortageQty } = availability;
   const tone = getTone(availability);
   return (
     <View
@@ -41,9 +40,7 @@ export function FreeQtyBadge({
         isTabular
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {shortageQty > 0
-          ? `−${formatNumber(shortageQty)}`
-          : formatNumber(freeQty)}
+        {formatNumber(availability.freeQty)}
       </AppText>
     </View>
   );

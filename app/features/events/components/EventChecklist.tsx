@@ -1,4 +1,11 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
 
 import { Screen } from '@app/components/Screen';
 import { ScreenList } from '@app/components/ScreenList';
@@ -12,6 +19,7 @@ import type { RentalEvent } from '@data/schema';
 
 import {
   type ChecklistFilter,
+  type ChecklistRow,
   createChecklistRows,
   listRemainingLineIds,
   type Segment,
@@ -62,6 +70,10 @@ export function EventChecklist({
     setView({ workSegment, segment: workSegment, filter: NO_FILTER });
   }
 
+  // The next step starts at the top of its list.
+  const listRef = useRef<FlashListRef<ChecklistRow>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [workSegment]);
+
   const eventId = event.id;
   const { segment, filter } = view;
   const query = useDeferredValue(filter.query);
@@ -100,6 +112,7 @@ export function EventChecklist({
       }
     >
       <ScreenList
+        ref={listRef}
         data={rows}
         renderItem={renderChecklistRow}
         keyExtractor={row => row.key}

@@ -4,8 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '@app/components/AppText';
 import { ProgressBar } from '@app/components/ProgressBar';
+import { StatusText } from '@app/components/StatusText';
 import { Touchable } from '@app/components/Touchable';
 import { useFormatter } from '@app/hooks/useFormatter';
+import { useAppSelector } from '@app/redux/hooks';
+import { selectToday } from '@app/redux/selectors';
 import { COMPACT_FONT_SCALE, SPACING } from '@app/theme/tokens';
 import { isUpcoming } from '@data/events/status';
 import { getDayOfMonth } from '@data/formatter';
@@ -19,6 +22,7 @@ import { ShortageText } from './ShortageText';
 export function EventRow({ event }: { event: RentalEvent }): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const today = useAppSelector(selectToday);
   const { fraction, verb, segments, total } = getEventProgress(
     event,
     formatter,
@@ -75,7 +79,16 @@ export function EventRow({ event }: { event: RentalEvent }): ReactElement {
             </View>
           )}
         </View>
-        {isUpcoming(event) && <ShortageText event={event} />}
+        {isUpcoming(event) &&
+          (event.endDate < today ? (
+            <StatusText
+              tone="warning"
+              icon="calendar-alert"
+              text="Date has passed"
+            />
+          ) : (
+            <ShortageText event={event} />
+          ))}
       </View>
     </Touchable>
   );

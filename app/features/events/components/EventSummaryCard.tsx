@@ -13,6 +13,7 @@ import { joinDetails } from '@data/text';
 import { ContactLinks } from './ContactLinks';
 import { EventProgressView } from './EventProgressView';
 import { EventStatusChip } from './EventStatusChip';
+import { ShortageText } from './ShortageText';
 import { StatusButton } from './StatusButton';
 
 export function EventSummaryCard({
@@ -49,6 +50,7 @@ export function EventSummaryCard({
           <ContactLinks links={contactLinks} />
         </View>
       </View>
+      {event.status === 'loading' && <ShortageText event={event} />}
       {event.notes && <CollapsibleNote text={event.notes} />}
       {event.status !== 'draft' && <EventProgressView event={event} />}
       {/* Without lines, the next step is Add items. */}

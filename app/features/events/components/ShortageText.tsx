@@ -12,16 +12,16 @@ export function ShortageText({
 }: {
   event: RentalEvent;
 }): ReactElement | null {
-  const { formatNumber } = useFormatter();
+  const { formatCount, formatNumber } = useFormatter();
   const [shortage, ...otherShortages] = useScreenSelector(state =>
-    selectShortages(state, event),
+    selectShortages(state, event.id),
   );
   if (!shortage) {
     return null;
   }
   const remainder =
     otherShortages.length > 0
-      ? ` and ${formatNumber(otherShortages.length)} more`
+      ? `, and on ${formatCount(otherShortages.length, 'other item')}`
       : '';
   return (
     <StatusText

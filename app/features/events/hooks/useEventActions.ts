@@ -97,9 +97,9 @@ export function useEventActions(
       changeStatus(returnToLoading, 'Can’t go back to loading'),
     startReturn: () => changeStatus(startReturn, 'Can’t start the return'),
     closeEvent: () => changeStatus(closeEvent, 'Can’t close yet'),
-    loadAll: () => changeCounts(loadAllLines, 'Everything is loaded'),
+    loadAll: () => changeCounts(loadAllLines, 'Marked all as loaded'),
     countRestAsGood: () =>
-      changeCounts(countRestAsGood, 'The rest are counted as good'),
+      changeCounts(countRestAsGood, 'Counted the rest as good'),
 
     async markDelivered() {
       const { qty, loadedQty } = getEventTotals(event);

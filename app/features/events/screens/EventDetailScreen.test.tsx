@@ -147,6 +147,19 @@ describe('Loading', () => {
     expect(screen.queryByText('Undo')).toBeNull();
   });
 
+  test('a shortage stays visible while loading', async () => {
+    await renderEvent('loading', [buildLine(chair, { qty: 130 })]);
+
+    expect(screen.getByText('Short by 10 Gold chair')).toBeVisible();
+  });
+
+  test('a tick gives haptic feedback', async () => {
+    const services = await renderEvent('loading', lines);
+    await press(/Gold chair/, 'checkbox');
+
+    expect(services.haptics).toEqual(['selection']);
+  });
+
   test('a second tick unloads the line', async () => {
     await renderEvent('loading', lines);
     await press(/Gold chair/, 'checkbox');

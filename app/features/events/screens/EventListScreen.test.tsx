@@ -86,6 +86,12 @@ test('the counts are hidden when all are zero', async () => {
   expect(screen.queryByText('Going out')).toBeNull();
 });
 
+test('a Draft whose date has passed says so', async () => {
+  await renderApp({ events: [buildEvent({ startDate: '2027-05-01' })] });
+
+  expect(screen.getByText('Date has passed')).toBeVisible();
+});
+
 test('a row names its shortage', async () => {
   await renderApp({
     items: [arch],

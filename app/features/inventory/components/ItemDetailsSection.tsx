@@ -15,6 +15,8 @@ import {
 } from '@app/redux/selectors';
 import { BLANK_ITEM_FIELDS, type ItemValues } from '@data/items/saveItem';
 
+import { selectIsNameTaken } from '../selectors';
+
 // The space keeps the value distinct from every category id.
 const NEW_CATEGORY_OPTION = { value: 'new category', label: 'New category…' };
 
@@ -35,6 +37,9 @@ export function ItemDetailsSection({
   const storedQty = useAppSelector(
     state => (selectItem(state, itemId) ?? BLANK_ITEM_FIELDS).totalQty,
   );
+  const isNameTaken = useAppSelector(state =>
+    selectIsNameTaken(state, itemId, values.name),
+  );
   const isNewCategory = values.newCategoryName !== undefined;
 
   function chooseCategory(value: string): void {
@@ -54,6 +59,9 @@ export function ItemDetailsSection({
         enterKeyHint="done"
         value={values.name}
         error={getError('name')}
+        warning={
+          isNameTaken ? 'You already have an item with this name.' : undefined
+        }
         onChangeText={name => setValues({ name })}
       />
       <View>

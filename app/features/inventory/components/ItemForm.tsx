@@ -8,6 +8,7 @@ import { useToast } from '@app/components/ToastProvider';
 import { PhotoStrip } from '@app/features/photos/components/PhotoStrip';
 import { usePhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
 import { useEditor } from '@app/hooks/useEditor';
+import type { ScreenProps } from '@app/navigation/types';
 import { useAppStore } from '@app/redux/hooks';
 import { selectItem } from '@app/redux/selectors';
 import { deleteItem } from '@data/items/removeItem';
@@ -44,7 +45,7 @@ export function ItemForm({
 }: ItemFormProps): ReactElement {
   const { mode, itemId } = source;
   const isNew = mode !== 'edit';
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'ItemEditor'>['navigation']>();
   const store = useAppStore();
   const showToast = useToast();
   const photoDraft = usePhotoDraft(isNew ? [] : source.photos);
@@ -80,11 +81,22 @@ export function ItemForm({
     });
   }
 
+  function closeEditor(): void {
+    if (mode === 'duplicate') {
+      navigation.popTo('Tabs', {
+        screen: 'InventoryTab',
+        params: { screen: 'ItemDetail', params: { itemId }, initial: false },
+      });
+    } else {
+      navigation.goBack();
+    }
+  }
+
   return (
     <EditorScreen
       title={TITLES[mode]}
       isSaveDisabled={photoDraft.isBusy}
-      onSave={() => submitItem(() => navigation.goBack())}
+      onSave={() => submitItem(closeEditor)}
       footer={
         isNew && (
           <Button

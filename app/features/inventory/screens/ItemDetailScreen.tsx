@@ -79,7 +79,7 @@ export function ItemDetailScreen({
         </>
       }
     >
-      <ItemDetailList item={item} onScroll={handleScroll} />
+      <ItemDetailList key={item.id} item={item} onScroll={handleScroll} />
     </Screen>
   );
 }

@@ -108,6 +108,9 @@ export function usePhotoImporter({
   }
 
   async function selectFromLibrary(): Promise<PhotoNotice | undefined> {
+    if (!(await hasSpaceForImages(files))) {
+      return PHOTO_NOTICES.noSpace;
+    }
     const selection = await photoLibrary.selectPhotos(maxCount);
     if (selection.status !== 'selected') {
       return selection.status === 'denied'

@@ -25,7 +25,7 @@ export function PreferencesSection(): ReactElement {
   return (
     <GroupedSection
       title="Preferences"
-      footer="High quality photos take about twice the space."
+      footer="Changing the currency doesn’t convert your values. High quality photos take twice the space."
     >
       <PickerRow
         label="Currency"

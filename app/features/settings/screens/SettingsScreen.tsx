@@ -35,6 +35,7 @@ export function SettingsScreen({
               <Thumbnail
                 fileUri={logoUri}
                 size={56}
+                contentFit="contain"
                 placeholderIcon="storefront-outline"
               />
             }

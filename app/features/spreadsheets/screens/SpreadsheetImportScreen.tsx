@@ -31,7 +31,7 @@ export function SpreadsheetImportScreen(): ReactElement {
     case 'file':
       return (
         <FileStep
-          headerRight={cancelButton}
+          headerLeft={cancelButton}
           errorMessage={errorMessage}
           isBusy={isBusy}
           onChoose={actions.chooseFile}

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = {
   '^@(app|data|test)/(.*)$': '<rootDir>/$1/$2',
 };
@@ -30,7 +32,9 @@ function createPlatformProject(platform) {
       '<rootDir>/{app,test}/**/*.test.tsx',
       `${NATIVE_ADAPTER_DIRECTORY}**/*.test.ts`,
     ],
+    // As in Metro, React Compiler runs on the app and not on its dependencies.
     transform: {
+      [`/node_modules/.+${BABEL_PATTERN}`]: ['babel-jest', { caller }],
       [BABEL_PATTERN]: [
         'babel-jest',
         { caller: { ...caller, supportsReactCompiler: true } },
@@ -47,7 +51,9 @@ function createPlatformProject(platform) {
 // A `.test.ts` file runs once, in Node. A `.test.tsx` file, or a test of a
 // native adapter, runs on both platforms.
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: Math.min(4, availableParallelism()),
+  // With a cold cache, a file's first test also transpiles React Native.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

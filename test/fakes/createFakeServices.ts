@@ -1,4 +1,8 @@
-import type { DeviceLocale, Services } from '@app/services/types';
+import type {
+  DeviceLocale,
+  HapticFeedback,
+  Services,
+} from '@app/services/types';
 import { convertDateToInstant } from '@data/dates';
 
 import { TODAY } from '../builders';
@@ -32,6 +36,7 @@ export function createFakeServices({
   const files = createFakeFiles();
   const camera = createFakeCamera(files);
   const urls = { ...createFaultInjector<'openUrl'>(), opened: [] as string[] };
+  const haptics: HapticFeedback[] = [];
   const splashScreen = { isVisible: true };
   let currentTime = convertDateToInstant(today);
   let idCount = 0;
@@ -48,7 +53,9 @@ export function createFakeServices({
     archive: createFakeArchive(files),
     dialogs: createFakeDialogs(),
     components: createFakeComponents(camera),
-    triggerHaptic: () => undefined,
+    triggerHaptic(feedback) {
+      haptics.push(feedback);
+    },
     async openUrl(url) {
       await urls.beginOperation('openUrl');
       urls.opened.push(url);
@@ -66,6 +73,7 @@ export function createFakeServices({
     ...services,
     databases,
     camera,
+    haptics,
     urls,
     splashScreen,
     setCurrentTime(time: Date) {

@@ -11,6 +11,7 @@ import {
 import {
   advanceTime,
   changeAppState,
+  openTab,
   press,
   renderApp,
   typeText,
@@ -110,7 +111,7 @@ test('a row shows the counts changed on the detail screen', async () => {
   });
   await press(/Garden wedding/);
   await press('Load all');
-  await press(/Events tab/);
+  await openTab('Events');
 
   expect(screen.getByText('2/2 loaded')).toBeVisible();
 });

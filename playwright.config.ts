@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/preview/chromium';
@@ -5,7 +6,7 @@ import { findChromium } from './scripts/preview/chromium';
 export default defineConfig({
   globalSetup: './test/e2e/support/startServer.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

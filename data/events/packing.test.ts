@@ -10,7 +10,13 @@ import {
 import { getRuleIssues, runRule } from '@test/rules';
 
 import { indexById } from '../records';
-import { addLines, getPlannedEntries, removeLine, setLineQty } from './packing';
+import {
+  addLines,
+  getPlannedEntries,
+  removeLine,
+  restoreLine,
+  setLineQty,
+} from './packing';
 
 const ADDITION = { ...EVENT_INPUT, entries: [{ itemId: ITEM_ID, qty: 3 }] };
 
@@ -96,6 +102,30 @@ test.each(['draft', 'loading'])('a line can be removed in %s', status => {
   );
 
   expect(getScenarioEvent(records).lines).toEqual([]);
+});
+
+test('a restored line takes its former index', () => {
+  const items = [buildItem(), buildItem()];
+  const event = buildEvent({
+    id: EVENT_INPUT.eventId,
+    lines: [buildLine(items[1])],
+  });
+  const input = {
+    ...EVENT_INPUT,
+    entry: { itemId: items[0].id, qty: 4 },
+    index: 0,
+  };
+
+  const records = runRule(
+    buildRecords({ items, events: [event] }),
+    restoreLine,
+    input,
+  );
+
+  expect(getScenarioEvent(records).lines).toMatchObject([
+    input.entry,
+    { itemId: items[1].id },
+  ]);
 });
 
 describe.each(['out', 'returning', 'closed'])('in status %s', status => {

@@ -108,6 +108,19 @@ export const removeLine = createLineRule(PACKING_GUARD, ({ event, line }) =>
   }),
 );
 
+/** Undoes `removeLine`: adds the line's units again, at its former index. */
+export const restoreLine = createEventRule<
+  EventInput & { entry: KitEntry; index: number }
+>(PACKING_GUARD, (event, { entry, index }, context) => {
+  const item = context.records.items[entry.itemId];
+  const isListed = event.lines.some(line => line.itemId === entry.itemId);
+  const lines =
+    item && !isListed
+      ? event.lines.toSpliced(index, 0, createLine(item, context))
+      : event.lines;
+  return addEntries({ ...event, lines }, [entry], context);
+});
+
 export interface PlannedEntries {
   entries: KitEntry[];
   /** Names of the lines whose item is archived or deleted. */

@@ -11,8 +11,10 @@ import { useActionMenu } from '@app/hooks/useActionMenu';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useRuleAction } from '@app/hooks/useRuleAction';
 import { useScreenSelector } from '@app/hooks/useScreenSelector';
+import { useAppStore } from '@app/redux/hooks';
+import { selectEvent } from '@app/redux/selectors';
 import { useServices } from '@app/services/ServicesContext';
-import { addLines, removeLine, setLineQty } from '@data/events/packing';
+import { removeLine, restoreLine, setLineQty } from '@data/events/packing';
 import { isEnteringShortage } from '@data/events/shortages';
 import { LIMITS } from '@data/limits';
 import type { Item } from '@data/schema';
@@ -34,6 +36,7 @@ export function EditablePackingRow({
   status,
 }: LineDetails & { item: Item }): ReactElement {
   const navigation = useNavigation();
+  const store = useAppStore();
   const formatter = useFormatter();
   const applyRuleAction = useRuleAction();
   const showMenu = useActionMenu();
@@ -63,6 +66,8 @@ export function EditablePackingRow({
   }
 
   async function removeFromEvent(): Promise<void> {
+    const index =
+      selectEvent(store.getState(), eventId)?.lines.indexOf(line) ?? 0;
     const confirmation = createLineRemovalConfirmation(name, line, formatter);
     if (confirmation && !(await dialogs.requestConfirmation(confirmation))) {
       return;
@@ -71,13 +76,17 @@ export function EditablePackingRow({
       (await applyRuleAction(removeLine, { eventId, lineId }, 'Not removed')) &&
       !confirmation
     ) {
-      const entries = [{ itemId: item.id, qty: line.qty }];
+      const entry = { itemId: item.id, qty: line.qty };
       showToast({
         message: `Removed “${name}”`,
         action: {
           label: 'Undo',
           onPress: () =>
-            applyRuleAction(addLines, { eventId, entries }, 'Can’t undo'),
+            applyRuleAction(
+              restoreLine,
+              { eventId, entry, index },
+              'Can’t undo',
+            ),
         },
       });
     }

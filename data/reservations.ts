@@ -117,7 +117,9 @@ function haveSameEventReservations(
         const otherLine = second.lines[index];
         return (
           line.itemId === otherLine?.itemId &&
-          getReservedQty(line) === getReservedQty(otherLine)
+          line.qty === otherLine.qty &&
+          line.goodQty === otherLine.goodQty &&
+          line.dirtyQty === otherLine.dirtyQty
         );
       }))
   );

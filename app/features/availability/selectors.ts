@@ -1,4 +1,4 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectPendingByItemId } from '@app/features/conditions/selectors';
 import type { RootState } from '@app/redux/createAppStore';
@@ -19,9 +19,12 @@ import {
 } from '@data/reservations';
 import type { RentalEvent } from '@data/schema';
 
-const keepWhileSameReservations = lruMemoize(
-  (eventsById: RecordMap<RentalEvent>) => eventsById,
-  haveSameReservations,
+// The outer cache compares each version of the events only once.
+const keepWhileSameReservations = weakMapMemoize(
+  lruMemoize(
+    (eventsById: RecordMap<RentalEvent>) => eventsById,
+    haveSameReservations,
+  ),
 );
 
 /**

@@ -1,11 +1,18 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { RootState } from '@app/redux/createAppStore';
 import {
   createAppSelector,
   selectConditionRecordsById,
   selectEvent,
 } from '@app/redux/selectors';
-import { getPendingQty, sumPendingByItemId } from '@data/conditions/pending';
+import {
+  getPendingQty,
+  type PendingQuantities,
+  sumPendingByItemId,
+} from '@data/conditions/pending';
 import { compareDates } from '@data/dates';
+import type { RecordMap } from '@data/records';
 import type { ConditionRecord, EventLine } from '@data/schema';
 
 /** Records with pending units, newest first. */
@@ -22,10 +29,16 @@ export const selectItemPendingRecords = createAppSelector(
   (records, itemId) => records.filter(record => record.itemId === itemId),
 );
 
-export const selectPendingByItemId = createAppSelector(
-  [selectConditionRecordsById],
-  recordsById => sumPendingByItemId(Object.values(recordsById)),
+export const getPendingByItemId = weakMapMemoize(
+  (recordsById: RecordMap<ConditionRecord>) =>
+    sumPendingByItemId(Object.values(recordsById)),
 );
+
+export function selectPendingByItemId(
+  state: RootState,
+): Map<string, PendingQuantities> {
+  return getPendingByItemId(selectConditionRecordsById(state));
+}
 
 /** Returns the line that holds the record's evidence, unless its event was deleted. */
 export function selectSourceLine(

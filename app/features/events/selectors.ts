@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import {
   selectReservingEventsById,
   selectStockIndex,
@@ -15,7 +17,7 @@ import {
   sortOutEvents,
   sortUpcomingEvents,
 } from '@data/events/agenda';
-import { findLine, type LineInput } from '@data/events/eventRule';
+import { type LineInput } from '@data/events/eventRule';
 import {
   createEventAvailabilityLookup,
   listShortages,
@@ -70,12 +72,17 @@ export const selectShortages = createAppSelector(
     event ? listShortages(event, stock, itemsById) : [],
 );
 
+// Every mounted row looks up its line on each tick.
+const indexLines = weakMapMemoize(
+  (event: RentalEvent) => new Map(event.lines.map(line => [line.id, line])),
+);
+
 export function selectLine(
   state: RootState,
   { eventId, lineId }: LineInput,
 ): EventLine | undefined {
   const event = selectEvent(state, eventId);
-  return event && findLine(event, lineId);
+  return event && indexLines(event).get(lineId);
 }
 
 /** What is free for `item` on the event's dates, ignoring the event's own line. */

@@ -12,7 +12,11 @@ import { FORMAT_VERSION } from '@data/migrations';
 import type { PhotoFileChanges } from '@data/photoReferences';
 import type { BusinessRecords } from '@data/records';
 
-import { writeConfirmed, writeFailed } from '../storageSlice';
+import {
+  selectHasWriteFailed,
+  writeConfirmed,
+  writeFailed,
+} from '../storageSlice';
 import { removePhotoFiles } from './photoFiles';
 import { createRecordStorage, type RecordStorage } from './recordStorage';
 
@@ -60,7 +64,9 @@ export function createPersistence(
       getStore().dispatch(writeFailed());
       return false;
     }
-    getStore().dispatch(writeConfirmed());
+    if (selectHasWriteFailed(getStore().getState())) {
+      getStore().dispatch(writeConfirmed());
+    }
     removableFileNames.forEach(name => droppedFileNames.delete(name));
     await removePhotoFiles(services.files, removableFileNames);
     return true;

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { StatusText } from '@app/components/StatusText';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { useAppSelector } from '@app/redux/hooks';
+import { selectConditionRecordsById } from '@app/redux/selectors';
 
 import { formatPendingQty } from '../conditionText';
-import { selectPendingByItemId } from '../selectors';
+import { getPendingByItemId } from '../selectors';
 
 export function WashingFlag({
   itemId,
@@ -13,9 +14,9 @@ export function WashingFlag({
   itemId: string;
 }): ReactElement | null {
   const formatter = useFormatter();
-  const dirtyQty = useAppSelector(
-    state => selectPendingByItemId(state).get(itemId)?.dirty ?? 0,
-  );
+  // Derived in render: every checklist row runs its selectors on each tick.
+  const recordsById = useAppSelector(selectConditionRecordsById);
+  const dirtyQty = getPendingByItemId(recordsById).get(itemId)?.dirty ?? 0;
   return dirtyQty > 0 ? (
     <StatusText
       tone="warning"

@@ -3,12 +3,13 @@ import {
   getCellPosition,
 } from '@app/components/GroupedCell';
 import { getUncountedQty } from '@data/events/counts';
-import type { LineInput } from '@data/events/eventRule';
 import { getLineName, groupLinesByLocation } from '@data/events/lineDetails';
 import { isFullyLoaded } from '@data/events/loading';
 import type { RecordMap } from '@data/records';
 import type { EventLine, EventStatus, Item, RentalEvent } from '@data/schema';
 import { createSearchEntry, searchEntries } from '@data/search';
+
+import { getLineSummary, type LineSummary } from './lineSummary';
 
 export type Segment = 'packing' | 'loading' | 'return';
 
@@ -21,10 +22,10 @@ export const STATUS_SEGMENTS: Record<EventStatus, Segment> = {
   closed: 'return',
 };
 
-/** A row holds ids and selects its own line, so a tick re-renders no other row. */
+/** A row holds no counts and selects its own line, so a tick re-renders no other row. */
 export type ChecklistRow =
   | { type: 'location'; key: string; title: string }
-  | ({ type: Segment; key: string } & LineInput & CellPosition);
+  | ({ type: Segment; key: string; summary: LineSummary } & CellPosition);
 
 export interface ChecklistFilter {
   query: string;
@@ -82,8 +83,7 @@ export function createChecklistRows(
     lines.map((line, index) => ({
       type: segment,
       key: `${segment}/${line.id}`,
-      eventId: event.id,
-      lineId: line.id,
+      summary: getLineSummary(event, line, itemsById),
       ...getCellPosition(index, lines.length),
     }));
 

@@ -23,7 +23,7 @@ import {
   createLineOverbookingConfirmation,
   createLineRemovalConfirmation,
 } from '../confirmations';
-import type { LineDetails } from '../hooks/useLine';
+import type { LineDetails } from '../lineSummary';
 import { selectLineAvailability } from '../selectors';
 import { SwipeToRemove } from './SwipeToRemove';
 

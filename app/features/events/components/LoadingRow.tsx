@@ -20,7 +20,7 @@ import { isFullyLoaded, setLoadedQty } from '@data/events/loading';
 import type { Formatter } from '@data/formatter';
 import type { EventLine } from '@data/schema';
 
-import type { LineDetails } from '../hooks/useLine';
+import type { LineDetails } from '../lineSummary';
 
 const TICK_STATES = {
   empty: {

@@ -6,7 +6,7 @@ import { ItemThumbnail } from '@app/components/Thumbnail';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { isUpcoming } from '@data/events/status';
 
-import type { LineDetails } from '../hooks/useLine';
+import type { LineDetails } from '../lineSummary';
 import { EditablePackingRow } from './EditablePackingRow';
 
 export function PackingRow(details: LineDetails): ReactElement {

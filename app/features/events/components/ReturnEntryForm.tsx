@@ -23,7 +23,7 @@ import {
 import { saveReturnEntry, setConditionQty } from '@data/events/returns';
 import type { ReturnCondition } from '@data/schema';
 
-import type { LineDetails } from '../hooks/useLine';
+import type { LineDetails } from '../lineSummary';
 
 export function ReturnEntryForm({
   eventId,

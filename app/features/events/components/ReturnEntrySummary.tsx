@@ -12,7 +12,7 @@ import { useFormatter } from '@app/hooks/useFormatter';
 import { SPACING } from '@app/theme/tokens';
 import { getConditionQty, RETURN_CONDITIONS } from '@data/events/counts';
 
-import type { LineDetails } from '../hooks/useLine';
+import type { LineDetails } from '../lineSummary';
 
 /** The read-only return entry of a closed event. */
 export function ReturnEntrySummary({ line, name }: LineDetails): ReactElement {

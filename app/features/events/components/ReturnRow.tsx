@@ -22,7 +22,7 @@ import { countCondition } from '@data/events/returns';
 import type { ReturnCondition } from '@data/schema';
 import { joinDetails } from '@data/text';
 
-import type { LineDetails } from '../hooks/useLine';
+import type { LineDetails } from '../lineSummary';
 import { ConditionButton } from './ConditionButton';
 
 export function ReturnRow({

@@ -22,11 +22,11 @@ function LineCell({
 }: {
   row: Exclude<ChecklistRow, { type: 'location' }>;
 }): ReactElement | null {
-  const details = useLine(row);
+  const line = useLine(row.summary);
   const SegmentRow = SEGMENT_ROWS[row.type];
-  return details ? (
+  return line ? (
     <GroupedCell isFirst={row.isFirst} isLast={row.isLast}>
-      <SegmentRow {...details} />
+      <SegmentRow {...row.summary} line={line} />
     </GroupedCell>
   ) : null;
 }

@@ -60,7 +60,7 @@ export function GroupedRow({
         {children}
       </View>
       {value ? (
-        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
+        <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </AppText>
       ) : null}

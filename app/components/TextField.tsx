@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   },
   input: { paddingHorizontal: SPACING.lg, paddingBottom: VERTICAL_PADDING },
   warning: { paddingHorizontal: SPACING.lg, paddingBottom: VERTICAL_PADDING },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { minHeight: 104, maxHeight: 240, textAlignVertical: 'top' },
 });

@@ -78,6 +78,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  details: { flexGrow: 1, flexBasis: 140, fontSize: 14, lineHeight: 20 },
+  details: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140,
+    minWidth: 0,
+    fontSize: 14,
+    lineHeight: 20,
+  },
   chip: { paddingTop: 2 },
 });

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { CONDITION_STYLES } from '@app/components/conditionStyles';
 import type { ProgressSegment } from '@app/components/ProgressBar';
 import {
@@ -9,6 +11,9 @@ import {
 import { isUpcoming } from '@data/events/status';
 import type { Formatter } from '@data/formatter';
 import type { RentalEvent } from '@data/schema';
+
+/** The progress and the segment header share one pass over the lines. */
+export const getCachedEventTotals = weakMapMemoize(getEventTotals);
 
 export interface EventProgress {
   /** `126/328` */
@@ -23,7 +28,7 @@ export function getEventProgress(
   event: RentalEvent,
   { formatNumber }: Formatter,
 ): EventProgress {
-  const totals = getEventTotals(event);
+  const totals = getCachedEventTotals(event);
   const formatFraction = (qty: number): string =>
     `${formatNumber(qty)}/${formatNumber(totals.qty)}`;
 

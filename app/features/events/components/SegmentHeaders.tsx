@@ -5,11 +5,12 @@ import { Notice } from '@app/components/Notice';
 import { SectionHeader } from '@app/components/SectionHeader';
 import { useFormatter } from '@app/hooks/useFormatter';
 import { convertTimestampToDate } from '@data/dates';
-import { getCountedQty, getEventTotals } from '@data/events/counts';
+import { getCountedQty } from '@data/events/counts';
 import { canReturnToLoading } from '@data/events/loading';
 import { isUpcoming } from '@data/events/status';
 import type { RentalEvent } from '@data/schema';
 
+import { getCachedEventTotals } from '../eventProgress';
 import { useEventActions } from '../hooks/useEventActions';
 
 // Each header has the segment's title and bulk action, or the reason it is locked.
@@ -42,7 +43,7 @@ export function PackingHeader({ event }: { event: RentalEvent }): ReactElement {
 export function LoadingHeader({ event }: { event: RentalEvent }): ReactElement {
   const actions = useEventActions(event);
   const { formatNumber } = useFormatter();
-  const { qty, loadedQty } = getEventTotals(event);
+  const { qty, loadedQty } = getCachedEventTotals(event);
   const remainingTitle = `${formatNumber(qty - loadedQty)} to load`;
 
   if (event.status === 'loading') {
@@ -86,7 +87,7 @@ export function LoadingHeader({ event }: { event: RentalEvent }): ReactElement {
 export function ReturnHeader({ event }: { event: RentalEvent }): ReactElement {
   const actions = useEventActions(event);
   const { formatDate, formatNumber } = useFormatter();
-  const totals = getEventTotals(event);
+  const totals = getCachedEventTotals(event);
   const uncountedQty = totals.qty - getCountedQty(totals);
 
   if (event.status === 'closed') {

@@ -12,7 +12,7 @@ export interface RecordDatabase {
   clear(): Promise<void>;
 }
 
-export type FileEncoding = 'utf8' | 'base64';
+type FileEncoding = 'utf8' | 'base64';
 
 export interface FileEntry {
   name: string;

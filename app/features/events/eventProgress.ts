@@ -15,7 +15,7 @@ import type { RentalEvent } from '@data/schema';
 /** The progress and the segment header share one pass over the lines. */
 export const getCachedEventTotals = weakMapMemoize(getEventTotals);
 
-export interface EventProgress {
+interface EventProgress {
   /** `126/328` */
   fraction: string;
   verb: 'loaded' | 'returned' | 'counted';
